@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import {
+  currencySchema,
+  localDateSchema,
+  positiveAmountSchema,
+  type RecordMetadata,
+} from '../records/fieldSchemas';
+
+export const budgetFieldsSchema = z.object({
+  categoryId: z.string('Choose a category').min(1, 'Choose a category'),
+  amountMinor: positiveAmountSchema,
+  currency: currencySchema,
+  period: z.enum(['weekly', 'monthly', 'yearly']),
+  startDate: localDateSchema,
+  /** Earlier amounts in ascending order. Each `endDate` is exclusive. */
+  amountHistory: z
+    .array(z.object({ amountMinor: positiveAmountSchema, endDate: localDateSchema }))
+    .default([]),
+});
+
+export type BudgetFields = z.output<typeof budgetFieldsSchema>;
+export type Budget = RecordMetadata & BudgetFields;

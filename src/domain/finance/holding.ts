@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { instantSchema, optionalTitleSchema, type RecordMetadata } from '../records/fieldSchemas';
+
+export const holdingFieldsSchema = z.object({
+  accountId: z.string('Choose an account').min(1, 'Choose an account'),
+  symbol: optionalTitleSchema.min(1, 'Enter a symbol'),
+  quantity: z.string().regex(/^\d+(\.\d+)?$/, 'Enter a quantity'),
+  costBasisMinor: z.int('Enter an amount').min(0, 'The cost can’t be negative'),
+  currentPriceMinor: z.int('Enter an amount').min(0, 'The price can’t be negative'),
+  priceUpdatedAt: instantSchema,
+});
+
+export type HoldingFields = z.output<typeof holdingFieldsSchema>;
+export type Holding = RecordMetadata & HoldingFields;

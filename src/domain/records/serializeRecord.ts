@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { parseInput } from '../errors';
+import { instantSchema } from './fieldSchemas';
+import {
+  RECORD_FIELD_SCHEMAS,
+  type AnyRecord,
+  type RecordOf,
+  type RecordType,
+} from './recordTypes';
+
+// Timestamps are compared as text, so each is normalized to millisecond precision.
+const timestampSchema = instantSchema.transform((instant) => new Date(instant).toISOString());
+
+const envelopeSchema = z.object({
+  id: z.uuid(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deletedAt: timestampSchema.nullable().default(null),
+  userId: z.string().nullable().default(null),
+});
+
+/** A record as sync and backup files carry it: one flat object that includes unknown fields. */
+export type SerializedRecord = z.output<typeof envelopeSchema> & Record<string, unknown>;
+
+export function serializeRecord({ unknownFields, ...knownFields }: AnyRecord): SerializedRecord {
+  return { ...unknownFields, ...knownFields };
+}
+
+/** Throws a DomainError that names the field when `serialized` is not a valid `type` record. */
+export function deserializeRecord<Type extends RecordType>(
+  type: Type,
+  serialized: Record<string, unknown>,
+): RecordOf<Type> {
+  const knownFields = {
+    ...parseInput(envelopeSchema, serialized),
+    ...(parseInput(RECORD_FIELD_SCHEMAS[type], serialized) as object),
+  };
+  const unknownEntries = Object.entries(serialized).filter(([key]) => !(key in knownFields));
+  const unknownFields = unknownEntries.length > 0 ? Object.fromEntries(unknownEntries) : null;
+  return { ...knownFields, unknownFields } as RecordOf<Type>;
+}
