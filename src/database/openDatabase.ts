@@ -1,0 +1,64 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { createEmitter } from '@/domain/emitter';
+import { createMutex } from '@/domain/mutex';
+import { toLocalDate, toLocalDateTime } from '@/domain/time/localTime';
+
+import { migrateDatabase } from './migrateDatabase';
+import { runAtomically } from './runAtomically';
+import type { ChangeTopic, Database, DatabaseHandle, SqlExecutor, WriteTransaction } from './types';
+
+type DatabaseOptions = { executor: SqlExecutor; getNow(): Date; generateId(): string };
+
+function createHandle(execute: SqlExecutor['execute']): DatabaseHandle {
+  return drizzle(
+    async (statement, parameters, method) => {
+      const rows = await execute(statement, parameters);
+      // For `get`, Drizzle expects the single row, or undefined when there is none.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    // The batch callback. Drizzle reads `casing` only from the third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
+}
+
+export async function openDatabase({
+  executor,
+  getNow,
+  generateId,
+}: DatabaseOptions): Promise<Database> {
+  await executor.execute('pragma journal_mode = wal');
+  await migrateDatabase(executor);
+
+  // A statement on the shared connection would join an open transaction, so access is serialized.
+  const runExclusive = createMutex();
+  const changeEmitter = createEmitter<ReadonlySet<ChangeTopic>>();
+  const transactionHandle = createHandle((...query) => executor.execute(...query));
+
+  function createWriteTransaction(): WriteTransaction {
+    const now = getNow();
+    return {
+      db: transactionHandle,
+      executor,
+      now: now.toISOString(),
+      localNow: toLocalDateTime(now),
+      today: toLocalDate(now),
+      generateId,
+      changes: new Map(),
+      changedTopics: new Set(),
+    };
+  }
+
+  return {
+    reader: createHandle((...query) => runExclusive(() => executor.execute(...query))),
+    subscribe: changeEmitter.subscribe,
+    runTransaction: (operation) =>
+      runExclusive(async () => {
+        const tx = createWriteTransaction();
+        const result = await runAtomically(executor, () => operation(tx));
+        if (tx.changedTopics.size > 0) void changeEmitter.emit(tx.changedTopics);
+        return { result, changes: [...tx.changes.values()] };
+      }),
+  };
+}

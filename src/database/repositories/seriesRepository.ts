@@ -1,0 +1,60 @@
+import { and, eq, gt, gte, isNotNull, lt } from 'drizzle-orm';
+
+import { groupBy } from '@/domain/collections';
+import { getStartAt, type SeriesRecord, type SeriesType } from '@/domain/planner/seriesRecord';
+import type { RecordOf } from '@/domain/records/recordTypes';
+import type { Series } from '@/domain/recurrence/occurrences';
+import type { LocalDate } from '@/domain/time/localTime';
+
+import { isOneOf, selectRecords } from '../readRecords';
+import { isLive, RECORD_TABLES } from '../recordTables';
+import { tasks } from '../schema/plannerTables';
+import type { DatabaseHandle } from '../types';
+
+export type StoredSeries<Type extends SeriesType> = { record: RecordOf<Type>; series: Series };
+
+/** Returns the detached occurrences of `seriesId` with an `originalDate`, tombstones included. */
+export function listDetachedOccurrences(
+  db: DatabaseHandle,
+  type: SeriesType,
+  seriesId: string,
+): Promise<SeriesRecord[]> {
+  const table = RECORD_TABLES[type];
+  return selectRecords(db, type, () =>
+    and(eq(table.seriesId, seriesId), isNotNull(table.originalDate)),
+  );
+}
+
+/** Returns every open series, each with its excluded dates from `from` up to the optional `to`. */
+export async function listOpenSeries<Type extends SeriesType>(
+  db: DatabaseHandle,
+  type: Type,
+  { from, to }: { from: LocalDate; to?: LocalDate },
+): Promise<StoredSeries<Type>[]> {
+  const table = RECORD_TABLES[type as SeriesType];
+  const isOpen = type === 'task' ? eq(tasks.status, 'open') : undefined;
+  // Unlike `is not null`, a range condition makes SQLite choose the partial index.
+  const records = await selectRecords(db, type, () =>
+    and(isLive(table), isOpen, gt(table.repeatRule, '')),
+  );
+  const seriesIds = records.map((record) => record.seriesId ?? record.id);
+  const exclusions = await db
+    .select({ seriesId: table.seriesId, date: table.originalDate })
+    .from(table)
+    .where(
+      and(
+        isOneOf(table.seriesId, seriesIds),
+        gte(table.originalDate, from),
+        to === undefined ? undefined : lt(table.originalDate, to),
+      ),
+    );
+  const exclusionsBySeriesId = groupBy(exclusions, ({ seriesId }) => seriesId);
+
+  return records.flatMap((record) => {
+    const startAt = getStartAt(record);
+    if (startAt === null || record.repeatRule === null) return [];
+    const seriesExclusions = exclusionsBySeriesId.get(record.seriesId ?? record.id) ?? [];
+    const excludedDates = seriesExclusions.flatMap(({ date }) => date ?? []);
+    return { record, series: { startAt, repeatRule: record.repeatRule, excludedDates } };
+  });
+}

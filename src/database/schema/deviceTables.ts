@@ -1,0 +1,21 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { RecordType } from '@/domain/records/recordTypes';
+
+/** JSON values that belong to the device and are never synced. */
+export const deviceValues = sqliteTable('device_values', {
+  key: text().primaryKey(),
+  value: text().notNull(),
+});
+
+/** The case- and accent-folded text of each live, searchable record. */
+export const searchEntries = sqliteTable(
+  'search_entries',
+  {
+    recordId: text().primaryKey(),
+    recordType: text().$type<RecordType>().notNull(),
+    sortKey: text().notNull(),
+    text: text().notNull(),
+  },
+  (table) => [index('search_entries_order').on(table.recordType, table.sortKey, table.text)],
+);

@@ -1,0 +1,66 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Account } from '@/domain/finance/account';
+import type { Budget } from '@/domain/finance/budget';
+import type { Category } from '@/domain/finance/category';
+import type { Transaction } from '@/domain/finance/transaction';
+
+import { createBooleanColumn, createJsonColumn, createRecordColumns } from './recordColumns';
+
+export const accounts = sqliteTable('accounts', {
+  ...createRecordColumns(),
+  name: text().notNull(),
+  type: text().$type<Account['type']>().notNull(),
+  currency: text().notNull(),
+  openingBalanceMinor: integer().notNull(),
+  archived: createBooleanColumn(),
+});
+
+export const categories = sqliteTable('categories', {
+  ...createRecordColumns(),
+  name: text().notNull(),
+  kind: text().$type<Category['kind']>().notNull(),
+  parentId: text(),
+  color: text().$type<Category['color']>().notNull(),
+  icon: text().notNull(),
+  sortOrder: real().notNull(),
+  archived: createBooleanColumn(),
+  replacedById: text(),
+});
+
+export const transactions = sqliteTable(
+  'transactions',
+  {
+    ...createRecordColumns(),
+    type: text().$type<Transaction['type']>().notNull(),
+    amountMinor: integer().notNull(),
+    accountId: text().notNull(),
+    toAccountId: text(),
+    categoryId: text(),
+    occurredAt: text().notNull(),
+    holdingId: text(),
+    automationRunId: text(),
+    note: text().notNull(),
+  },
+  (table) => [index('transactions_occurred').on(table.deletedAt, table.occurredAt)],
+);
+
+export const holdings = sqliteTable('holdings', {
+  ...createRecordColumns(),
+  accountId: text().notNull(),
+  symbol: text().notNull(),
+  quantity: text().notNull(),
+  costBasisMinor: integer().notNull(),
+  currentPriceMinor: integer().notNull(),
+  priceUpdatedAt: text().notNull(),
+});
+
+export const budgets = sqliteTable('budgets', {
+  ...createRecordColumns(),
+  categoryId: text().notNull(),
+  amountMinor: integer().notNull(),
+  currency: text().notNull(),
+  period: text().$type<Budget['period']>().notNull(),
+  startDate: text().notNull(),
+  amountHistory: createJsonColumn<Budget['amountHistory']>(),
+});
