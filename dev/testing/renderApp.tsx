@@ -1,0 +1,41 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+
+import { createTestContext, type TestContext } from './testContext';
+
+type Name = string | RegExp;
+type Role = Parameters<typeof screen.findByRole>[0];
+
+/** Renders the whole app, on a new database unless `context` is given. */
+export async function renderApp(context?: TestContext): Promise<TestContext> {
+  const testContext = context ?? (await createTestContext());
+  render(<App adapters={testContext.adapters} api={testContext.api} />);
+  await screen.findAllByRole('button');
+  return testContext;
+}
+
+/** Waits for the element with this role and accessible name, then presses it. */
+export async function pressElement(role: Role, name: Name): Promise<void> {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(element));
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressElement('button', name);
+}
+
+export async function openTab(...names: string[]): Promise<void> {
+  for (const name of names) await pressElement('tab', name);
+}
+
+export async function fillField(label: Name, text: string): Promise<void> {
+  const element = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(element, text));
+}
+
+/** Answers the open time picker. */
+export async function selectTime(time: string): Promise<void> {
+  await fillField('Time (HH:mm)', time);
+  await pressButton('Set time');
+}
