@@ -1,0 +1,31 @@
+import { findStoredRecord } from '@/database/readRecords';
+import type { WriteTransaction } from '@/database/types';
+import { importRecords } from '@/database/write/storeRecords';
+import { buildRecord, insertGeneratedRecord, updateRecord } from '@/database/write/writeRecords';
+import { SETTINGS_ID, type RegionalSettings, type SettingsFields } from '@/domain/settings';
+import { EPOCH } from '@/domain/time/localTime';
+
+export async function ensureSettings(
+  tx: WriteTransaction,
+  deviceSettings: RegionalSettings,
+): Promise<void> {
+  await insertGeneratedRecord(tx, 'settings', deviceSettings, SETTINGS_ID);
+}
+
+/** Stores the welcome's choices as generated, so synced or restored settings replace them. */
+export async function setInitialSettings(
+  tx: WriteTransaction,
+  choices: RegionalSettings,
+): Promise<void> {
+  const stored = await findStoredRecord(tx.db, 'settings', SETTINGS_ID);
+  if (stored && stored.updatedAt !== EPOCH) return;
+  const settings = { ...buildRecord(tx, 'settings', choices, SETTINGS_ID), updatedAt: EPOCH };
+  await importRecords(tx, 'settings', [settings]);
+}
+
+export async function updateSettings(
+  tx: WriteTransaction,
+  changes: Partial<SettingsFields>,
+): Promise<void> {
+  await updateRecord(tx, 'settings', SETTINGS_ID, changes);
+}
