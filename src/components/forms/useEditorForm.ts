@@ -1,0 +1,54 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useValidatedForm, type FormOptions, type ValidatedForm } from './useValidatedForm';
+import { useConfirm } from '../sheets/useConfirm';
+
+export type EditorForm<Values> = ValidatedForm<Values> & {
+  /** Leaves the screen without asking about unsaved changes. */
+  closeEditor(): void;
+};
+
+/**
+ * The form of an editor screen. It asks before discarding changes, and closes the screen after
+ * `onSubmit`, unless that resolves to `false`.
+ */
+export function useEditorForm<Values extends FieldValues, Output>({
+  onSubmit,
+  ...options
+}: FormOptions<Values, Output>): EditorForm<Values> {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isClosingRef = useRef(false);
+
+  function closeEditor() {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
+  const form = useValidatedForm({
+    ...options,
+    async onSubmit(output) {
+      // The screen still takes taps during its exit transition.
+      if (isClosingRef.current) return;
+      if ((await onSubmit(output)) !== false) closeEditor();
+    },
+  });
+
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    const shouldClose =
+      isClosingRef.current ||
+      (await confirm({
+        title: 'Discard changes?',
+        message: 'What you entered here won’t be saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldClose) navigation.dispatch(data.action);
+  });
+
+  return { ...form, closeEditor };
+}

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSnackbarStore } from '@/stores/snackbarStore';
+import { createStyles, DURATION_MS, RADIUS, SIZES, SPACING } from '@/theme';
+
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const SNACKBAR_DURATION_MS = 5000;
+
+export function SnackbarHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const { snackbar, fabPosition, hideSnackbar } = useSnackbarStore((state) => state);
+
+  useEffect(() => {
+    if (snackbar === null) return undefined;
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const timeout = setTimeout(hideSnackbar, SNACKBAR_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [snackbar, hideSnackbar]);
+
+  if (snackbar === null) return null;
+  const { message, action } = snackbar;
+  // Without a "+", the offset clears the tab bar or a screen's footer.
+  const position =
+    fabPosition && keyboardHeight === 0
+      ? { bottom: fabPosition.bottom, right: SPACING.lg + SIZES.fab + SPACING.md }
+      : { bottom: Math.max(insets.bottom, keyboardHeight) + SIZES.tabBar + SPACING.lg };
+
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(DURATION_MS.short)}
+      style={[styles.snackbar, position]}
+    >
+      <Text variant="tab" weight="regular" numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          variant="rowTitle"
+          onPress={() => {
+            hideSnackbar();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  snackbar: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    minHeight: SIZES.fab,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.floating,
+    boxShadow: shadow,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+}));

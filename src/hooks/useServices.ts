@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { PlatformAdapters } from '@/platform/types';
+import type { AppServices } from '@/services/appServices';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices must be called inside ServicesContext');
+  return services;
+}
+
+export function useAdapters(): PlatformAdapters {
+  return useServices().adapters;
+}

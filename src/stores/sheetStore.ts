@@ -1,0 +1,45 @@
+import { nanoid } from 'nanoid/non-secure';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { defineStore } from './defineStore';
+
+export type SheetEntry = { key: string; content: ReactNode; isClosing: boolean; dismiss(): void };
+
+/** Resolves with the value passed to `close`, or with undefined when the sheet is dismissed. */
+export type ShowSheet = <Result = void>(
+  renderContent: (close: (result?: Result) => void) => ReactNode,
+) => Promise<Result | undefined>;
+
+type SheetState = { sheets: SheetEntry[]; showSheet: ShowSheet; removeSheet(key: string): void };
+
+export const useSheetStore = defineStore<SheetState>((set) => ({
+  sheets: [],
+  showSheet: (renderContent) =>
+    new Promise((resolve) => {
+      const key = nanoid();
+      const close: Parameters<typeof renderContent>[0] = (result) => {
+        Keyboard.dismiss();
+        set(({ sheets }) => ({
+          sheets: sheets.map((sheet) =>
+            sheet.key === key ? { ...sheet, isClosing: true } : sheet,
+          ),
+        }));
+        resolve(result);
+      };
+      const entry = {
+        key,
+        content: renderContent(close),
+        isClosing: false,
+        dismiss: () => close(),
+      };
+      Keyboard.dismiss();
+      set(({ sheets }) => ({ sheets: [...sheets, entry] }));
+    }),
+  removeSheet: (key) =>
+    set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
+}));
+
+export function useShowSheet(): ShowSheet {
+  return useSheetStore((state) => state.showSheet);
+}

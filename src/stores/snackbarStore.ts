@@ -1,0 +1,30 @@
+import { defineStore } from './defineStore';
+
+type Snackbar = { message: string; action?: { label: string; onPress(): void } };
+
+type SnackbarState = {
+  snackbar: Snackbar | null;
+  /** The focused screen's "+", beside which the snackbar is placed. */
+  fabPosition: { bottom: number } | null;
+  showSnackbar(snackbar: Snackbar): void;
+  hideSnackbar(): void;
+  /** Returns the function that unregisters `fabPosition`. */
+  registerFab(fabPosition: { bottom: number }): () => void;
+};
+
+export const useSnackbarStore = defineStore<SnackbarState>((set, get) => ({
+  snackbar: null,
+  fabPosition: null,
+  showSnackbar: (snackbar) => set({ snackbar }),
+  hideSnackbar: () => set({ snackbar: null }),
+  registerFab(fabPosition) {
+    set({ fabPosition });
+    return () => {
+      if (get().fabPosition === fabPosition) set({ fabPosition: null });
+    };
+  },
+}));
+
+export function useShowSnackbar() {
+  return useSnackbarStore((state) => state.showSnackbar);
+}

@@ -1,0 +1,3 @@
+export { applyOpacity } from './colors';
+export { createStyles, useTheme, type ColorName } from './theme';
+export * from './tokens';
