@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { createStyles, SIZES, SPACING } from '@/theme';
+
+import type { TopTabDefinition } from './types';
+
+const MIN_SPREAD_TAB_COUNT = 4;
+const TAB_PADDING = 10;
+
+type Props = {
+  tabs: readonly TopTabDefinition[];
+  selectedName: string | undefined;
+  onSelect(name: string): void;
+};
+
+export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [centerByName, setCenterByName] = useState<Record<string, number>>({});
+  const selectedCenter = centerByName[selectedName ?? ''] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) });
+  }, [selectedCenter, barWidth]);
+
+  function storeCenter(name: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    setCenterByName((centers) => ({ ...centers, [name]: layout.x + layout.width / 2 }));
+  }
+
+  return (
+    <View style={styles.bar} onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={scrollRef}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[
+          styles.content,
+          tabs.length >= MIN_SPREAD_TAB_COUNT ? styles.spread : styles.packed,
+        ]}
+      >
+        {tabs.map(({ name, label }) => {
+          const isSelected = name === selectedName;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => onSelect(name)}
+              onLayout={(event) => storeCenter(name, event)}
+              style={styles.tab}
+            >
+              <Text variant="tab" color={isSelected ? 'text' : 'textSecondary'}>
+                {label}
+              </Text>
+              {isSelected && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.border },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg - TAB_PADDING },
+  spread: { justifyContent: 'space-between' },
+  packed: { gap: SPACING.md },
+  tab: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
+  underline: {
+    position: 'absolute',
+    left: TAB_PADDING,
+    right: TAB_PADDING,
+    bottom: 0,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.text,
+  },
+}));
