@@ -1,0 +1,25 @@
+import { getDeviceValue, setDeviceValue } from '@/database/deviceValues';
+import { getAppServices } from '@/services/appServices';
+import type { AppDependencies } from '@/services/coreServices';
+import { executeCommand } from '@/services/executeCommand';
+
+import { SEEDS } from '../seed/seeds';
+
+const IS_SEEDED = { key: 'previewIsSeeded', defaultValue: false };
+
+/** Runs the named seed, once per database. */
+export async function seedPreview(
+  dependencies: AppDependencies,
+  seedName: string | null,
+): Promise<void> {
+  if (seedName === null) return;
+  const seed = SEEDS[seedName];
+  if (!seed) {
+    throw new Error(`seed must be one of ${Object.keys(SEEDS).join(', ')}, received ${seedName}`);
+  }
+  await executeCommand(await getAppServices(dependencies), async (tx) => {
+    if (await getDeviceValue(tx.db, IS_SEEDED)) return;
+    await seed(tx);
+    await setDeviceValue(tx, IS_SEEDED, true);
+  });
+}
