@@ -1,7 +1,26 @@
-import { and, asc, count, desc, eq, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Task } from '@/domain/planner/task';
-import { addDays, getDatePart, toInstant, type LocalDateTime } from '@/domain/time/localTime';
+import {
+  addDays,
+  getDatePart,
+  toInstant,
+  type LocalDate,
+  type LocalDateTime,
+} from '@/domain/time/localTime';
 
 import { isLive } from '../recordTables';
 import { projects, tasks } from '../schema/plannerTables';
@@ -94,4 +113,19 @@ export function listClosedTasks(
 export async function countOpenTasks(db: DatabaseHandle, query: TaskQuery): Promise<number> {
   const [row] = await db.select({ taskCount: count() }).from(tasks).where(matchesOpenFilter(query));
   return row?.taskCount ?? 0;
+}
+
+export function listOneOffTasksWithReminder(
+  db: DatabaseHandle,
+  fromDate: LocalDate,
+): Promise<Task[]> {
+  return listTasks(db, {
+    where: and(
+      eq(tasks.status, 'open'),
+      gte(tasks.dueAt, fromDate),
+      isNull(tasks.repeatRule),
+      isNotNull(tasks.reminderOffsetMin),
+    ),
+    orderBy: [asc(tasks.dueAt)],
+  });
 }

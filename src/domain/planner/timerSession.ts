@@ -37,3 +37,13 @@ export function calculateElapsedSec(session: TimerSessionFields, now: Date): num
   const elapsedSec = Math.floor((endMs - Date.parse(session.startedAt)) / 1000) - session.pausedSec;
   return Math.max(0, Math.min(elapsedSec, session.durationSec ?? Infinity));
 }
+
+/** Returns when a countdown reaches zero if it is not paused again, and null for a stopwatch. */
+export function getCountdownEnd({
+  startedAt,
+  durationSec,
+  pausedSec,
+}: TimerSessionFields): Date | null {
+  if (durationSec === null) return null;
+  return new Date(Date.parse(startedAt) + (durationSec + pausedSec) * 1000);
+}

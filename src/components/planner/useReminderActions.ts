@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { isReminderDone, type Reminder } from '@/domain/planner/reminder';
+import { quoteTitle } from '@/domain/text';
+import {
+  addDays,
+  addMinutes,
+  combineDateTime,
+  getDatePart,
+  toLocalDateTime,
+  type LocalDateTime,
+} from '@/domain/time/localTime';
+import { useRunCommand } from '@/hooks/useCommand';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAdapters } from '@/hooks/useServices';
+import { completeReminder, reopenReminder, snoozeAlert } from '@/services/planner/reminders';
+
+import { useOptionPicker } from '../sheets/useOptionPicker';
+
+function listSnoozeTimes(now: LocalDateTime) {
+  return [
+    { label: '10 minutes', value: addMinutes(now, 10) },
+    { label: '1 hour', value: addMinutes(now, 60) },
+    { label: '3 hours', value: addMinutes(now, 180) },
+    { label: 'Tomorrow morning', value: combineDateTime(addDays(getDatePart(now), 1), '09:00') },
+  ];
+}
+
+export function useReminderActions() {
+  const navigation = useNavigation();
+  const runCommand = useRunCommand();
+  const pickOption = useOptionPicker();
+  const { formatDateTime } = useFormatters();
+  const { haptics, clock } = useAdapters();
+
+  return {
+    openReminder({ id }: Reminder, occurrenceAt: LocalDateTime): void {
+      navigation.navigate('ReminderEdit', {
+        reminderId: id,
+        occurrenceDate: getDatePart(occurrenceAt),
+      });
+    },
+
+    async toggleReminder(reminder: Reminder, occurrenceAt: LocalDateTime): Promise<void> {
+      const isDone = isReminderDone(reminder, occurrenceAt);
+      if (!isDone) haptics.playSuccess();
+      const changeStatus = isDone ? reopenReminder : completeReminder;
+      await runCommand((tx) => changeStatus(tx, reminder.id, occurrenceAt), {
+        undoMessage: `${quoteTitle(reminder.title)} ${isDone ? 'reopened' : 'done'}`,
+      });
+    },
+
+    async requestSnooze({ id }: Reminder): Promise<void> {
+      const options = listSnoozeTimes(toLocalDateTime(clock.getNow())).map((option) => ({
+        ...option,
+        description: formatDateTime(option.value),
+      }));
+      const snoozedUntil = await pickOption({ title: 'Snooze', options });
+      if (snoozedUntil === undefined) return;
+      await runCommand((tx) => snoozeAlert(tx, { type: 'reminder', id }, snoozedUntil), {
+        undoMessage: `Snoozed: ${formatDateTime(snoozedUntil)}`,
+      });
+    },
+  };
+}
