@@ -6,7 +6,10 @@ import { createElement } from 'react';
 import { createApi } from '@/api/createApi';
 import { resolveApiUrl } from '@/api/resolveApiUrl';
 import { App } from '@/App';
+import { defineBackgroundTask } from '@/platform/expo/backgroundScheduler';
 import { createExpoAdapters } from '@/platform/expo/createExpoAdapters';
+import { getAppServices } from '@/services/appServices';
+import { runBackgroundWork } from '@/services/lifecycle';
 
 const adapters = createExpoAdapters();
 const api = createApi({
@@ -16,6 +19,8 @@ const api = createApi({
     isDevelopment: __DEV__,
   }),
 });
+
+defineBackgroundTask(async () => runBackgroundWork(await getAppServices({ adapters, api })));
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { adapters, api }));

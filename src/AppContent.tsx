@@ -10,6 +10,7 @@ import { FormattersProvider } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { SettingsContext } from '@/hooks/useSettings';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { startForegroundWork } from '@/services/lifecycle';
 import { StoreProvider } from '@/stores/defineStore';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -36,10 +37,12 @@ function ThemedNavigator() {
 
 /** The providers that need the open database, around the navigator. */
 export function AppContent() {
-  const { database } = useServices();
+  const services = useServices();
+  const { database } = services;
   const [queryClient] = useState(createQueryClient);
   useEffect(() => invalidateOnCommit(queryClient, database), [queryClient, database]);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(() => startForegroundWork(services), [services]);
 
   return (
     <QueryClientProvider client={queryClient}>
