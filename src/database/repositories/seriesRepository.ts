@@ -1,17 +1,21 @@
-import { and, eq, gt, gte, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, lt, ne } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
 import { getStartAt, type SeriesRecord, type SeriesType } from '@/domain/planner/seriesRecord';
 import type { RecordOf } from '@/domain/records/recordTypes';
-import type { Series } from '@/domain/recurrence/occurrences';
-import type { LocalDate } from '@/domain/time/localTime';
+import { listOccurrences, type Series } from '@/domain/recurrence/occurrences';
+import type { DateRange, LocalDate, LocalDateTime } from '@/domain/time/localTime';
 
 import { isOneOf, selectRecords } from '../readRecords';
 import { isLive, RECORD_TABLES } from '../recordTables';
-import { tasks } from '../schema/plannerTables';
+import { reminders, tasks } from '../schema/plannerTables';
 import type { DatabaseHandle } from '../types';
 
 export type StoredSeries<Type extends SeriesType> = { record: RecordOf<Type>; series: Series };
+export type RecordOccurrence<Type extends SeriesType> = {
+  record: RecordOf<Type>;
+  startAt: LocalDateTime;
+};
 
 /** Returns the detached occurrences of `seriesId` with an `originalDate`, tombstones included. */
 export function listDetachedOccurrences(
@@ -57,4 +61,28 @@ export async function listOpenSeries<Type extends SeriesType>(
     const excludedDates = seriesExclusions.flatMap(({ date }) => date ?? []);
     return { record, series: { startAt, repeatRule: record.repeatRule, excludedDates } };
   });
+}
+
+/** Returns the rows that start in `range`, cancelled tasks excepted, then the projected repeats. */
+export async function listRecordOccurrences<Type extends SeriesType>(
+  db: DatabaseHandle,
+  type: Type,
+  range: DateRange,
+): Promise<RecordOccurrence<Type>[]> {
+  const startColumn = type === 'task' ? tasks.dueAt : reminders.fireAt;
+  const isNotCancelled = type === 'task' ? ne(tasks.status, 'cancelled') : undefined;
+  const records = await selectRecords(db, type, (table) =>
+    and(isLive(table), gte(startColumn, range.from), lt(startColumn, range.to), isNotCancelled),
+  );
+  const storedOccurrences = records.flatMap((record) => {
+    const startAt = getStartAt(record);
+    return startAt === null ? [] : { record, startAt };
+  });
+  const openSeries = await listOpenSeries(db, type, range);
+  const projectedOccurrences = openSeries.flatMap(({ record, series }) =>
+    listOccurrences(series, range)
+      .filter((startAt) => startAt !== series.startAt)
+      .map((startAt) => ({ record, startAt })),
+  );
+  return [...storedOccurrences, ...projectedOccurrences];
 }

@@ -1,4 +1,4 @@
-import type { Reminder, ReminderFields } from './reminder';
+import { isReminderDone, type Reminder, type ReminderFields } from './reminder';
 import type { Task, TaskFields } from './task';
 import { findNextOccurrence, type Series } from '../recurrence/occurrences';
 import { sliceSeriesFrom } from '../recurrence/seriesEdits';
@@ -34,7 +34,7 @@ export function getSeries(fields: SeriesFields): Series | null {
 
 /** Applies to a row that does not repeat. */
 export function isOccurrenceOpen(fields: SeriesFields): boolean {
-  return 'status' in fields ? fields.status === 'open' : fields.completedThrough === null;
+  return 'status' in fields ? fields.status === 'open' : !isReminderDone(fields, fields.fireAt);
 }
 
 /** A task's row is its first open occurrence. A reminder's row also holds completed ones. */

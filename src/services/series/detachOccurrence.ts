@@ -10,7 +10,7 @@ import {
   type SeriesRecord,
 } from '@/domain/planner/seriesRecord';
 import { sliceSeriesFrom } from '@/domain/recurrence/seriesEdits';
-import { addDays, type LocalDate } from '@/domain/time/localTime';
+import { addDays, EPOCH, type LocalDate } from '@/domain/time/localTime';
 
 import type { SeriesTarget } from './seriesTarget';
 
@@ -47,7 +47,9 @@ export async function detachOccurrence(
   const isDone = 'fireAt' in record && isReminderDone(record, occurrenceAt);
   const fields = setStartAt(isDone ? record : resetAlertState(record), occurrenceAt);
   const derivedId = deriveId('occurrence', seriesId, occurrenceDate);
-  // Shifting a series changes the `originalDate` of its detached rows, but not their ids.
-  const isIdTaken = target.detachedRecords.some(({ id }) => id === derivedId);
+  // A shift or split changes the `originalDate` and `seriesId` of detached rows, but not their ids.
+  // Only the tombstone of an undone detachment, which excludes no date, may be replaced.
+  const stored = await findStoredRecord(tx.db, type, derivedId);
+  const isIdTaken = stored !== null && (stored.deletedAt !== EPOCH || stored.originalDate !== null);
   return insertRecord(tx, type, { ...fields, ...detachment }, isIdTaken ? undefined : derivedId);
 }

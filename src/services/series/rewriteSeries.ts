@@ -5,6 +5,7 @@ import {
   updateRecord,
   writeUserEdits,
 } from '@/database/write/writeRecords';
+import { getChangedFields } from '@/domain/collections';
 import {
   getSeries,
   getStartAt,
@@ -14,12 +15,14 @@ import {
   type SeriesFields,
   type SeriesRecord,
 } from '@/domain/planner/seriesRecord';
+import { listOccurrences } from '@/domain/recurrence/occurrences';
 import { mapOccurrenceDate, shiftSeries, sliceSeriesFrom } from '@/domain/recurrence/seriesEdits';
 import {
   addDays,
   combineDateTime,
   countDaysBetween,
   getDatePart,
+  getDayRange,
   getTimePart,
   type LocalDate,
 } from '@/domain/time/localTime';
@@ -30,8 +33,8 @@ import { alignToFirstOccurrence } from './startSeries';
 
 type SeriesPlan = {
   fields: SeriesFields;
-  /** Maps an excluded date of the old series to the date that the new series must skip. */
-  mapDate(date: LocalDate): LocalDate;
+  /** Maps an excluded date of the old series to the date that the new series must skip, if any. */
+  mapDate(date: LocalDate): LocalDate | null;
 };
 
 /** `edited` is the target occurrence with the user's changes applied. */
@@ -45,7 +48,10 @@ function planSeries(target: SeriesTarget, fromDate: LocalDate, edited: SeriesFie
     const shifted = shiftSeries(remainder, target.occurrenceDate, editedStartAt);
     return {
       fields: setSeries(edited, shifted),
-      mapDate: (date) => mapOccurrenceDate(remainder, shifted, date),
+      mapDate: (date) =>
+        listOccurrences(remainder, getDayRange(date)).length > 0
+          ? mapOccurrenceDate(remainder, shifted, date)
+          : null,
     };
   }
   const dayOffset = countDaysBetween(target.occurrenceDate, getDatePart(editedStartAt));
@@ -75,17 +81,22 @@ export async function rewriteSeries(
   const seriesId = isSplit ? tx.generateId() : target.seriesId;
   const newStartDate = getDatePart(getStartAt(fields) ?? fromDate);
 
-  // A date before the old start excluded nothing, so it must also precede the new start.
-  const moveExclusion = (date: LocalDate) =>
-    date < fromDate ? addDays(newStartDate, countDaysBetween(fromDate, date)) : mapDate(date);
-  const detachedEdits = detachedRecords.map((before) => ({
-    before,
-    after: {
-      ...applyContentChanges(before, changes),
-      seriesId,
-      originalDate: before.originalDate && moveExclusion(before.originalDate),
-    },
-  }));
+  function moveExclusion({ originalDate }: SeriesRecord) {
+    if (originalDate === null || (isSplit && originalDate < fromDate)) return {};
+    // A date that excluded no occurrence must precede the new start, where it excludes none.
+    const inactiveDate = originalDate < newStartDate ? originalDate : addDays(newStartDate, -1);
+    const mappedDate = originalDate < fromDate ? null : mapDate(originalDate);
+    return { seriesId, originalDate: mappedDate ?? inactiveDate };
+  }
+
+  const detachedEdits = target.detachedRecords
+    .map((before) => {
+      const content = detachedRecords.includes(before)
+        ? applyContentChanges(before, changes)
+        : before;
+      return { before, after: { ...content, ...moveExclusion(before) } };
+    })
+    .filter(({ before, after }) => Object.keys(getChangedFields(before, after)).length > 0);
   await writeUserEdits(tx, type, detachedEdits);
 
   if (!isSplit) return updateRecord(tx, type, record.id, { ...fields, seriesId });

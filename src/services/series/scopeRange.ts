@@ -19,11 +19,10 @@ export type ScopeRange = {
 
 export function getScopeRange(target: SeriesTarget, scope: 'following' | 'all'): ScopeRange {
   const { record, series, occurrenceDate, detachedRecords } = target;
-  if (scope === 'all') {
-    return { fromDate: findFirstOpenDate(record, series) ?? occurrenceDate, detachedRecords };
-  }
+  const firstOpenDate = findFirstOpenDate(record, series) ?? occurrenceDate;
+  if (scope === 'all') return { fromDate: firstOpenDate, detachedRecords };
   return {
-    fromDate: occurrenceDate,
+    fromDate: occurrenceDate > firstOpenDate ? occurrenceDate : firstOpenDate,
     detachedRecords: detachedRecords.filter(
       ({ originalDate }) => originalDate !== null && originalDate >= occurrenceDate,
     ),
