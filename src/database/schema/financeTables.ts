@@ -6,6 +6,7 @@ import type { Category } from '@/domain/finance/category';
 import type { Transaction } from '@/domain/finance/transaction';
 
 import { createBooleanColumn, createJsonColumn, createRecordColumns } from './recordColumns';
+import type { RecordChange } from '../types';
 
 export const accounts = sqliteTable('accounts', {
   ...createRecordColumns(),
@@ -42,7 +43,31 @@ export const transactions = sqliteTable(
     automationRunId: text(),
     note: text().notNull(),
   },
-  (table) => [index('transactions_occurred').on(table.deletedAt, table.occurredAt)],
+  // The trailing columns make the indexes covering: balances and totals never read the table.
+  ({ deletedAt, occurredAt, type, amountMinor, accountId, toAccountId, categoryId, holdingId }) => [
+    index('transactions_occurred').on(
+      deletedAt,
+      occurredAt,
+      type,
+      amountMinor,
+      accountId,
+      toAccountId,
+      categoryId,
+      holdingId,
+    ),
+    index('transactions_category').on(
+      categoryId,
+      deletedAt,
+      occurredAt,
+      type,
+      amountMinor,
+      accountId,
+      holdingId,
+    ),
+    index('transactions_account').on(accountId, deletedAt, type, amountMinor),
+    index('transactions_to_account').on(toAccountId, deletedAt, amountMinor),
+    index('transactions_holding').on(holdingId, deletedAt, occurredAt),
+  ],
 );
 
 export const holdings = sqliteTable('holdings', {
@@ -63,4 +88,14 @@ export const budgets = sqliteTable('budgets', {
   period: text().$type<Budget['period']>().notNull(),
   startDate: text().notNull(),
   amountHistory: createJsonColumn<Budget['amountHistory']>(),
+});
+
+/** The latest reorganizations of categories on this device, kept for a later undo. Never synced. */
+export const categoryChanges = sqliteTable('category_changes', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  action: text().$type<'edit' | 'move' | 'archive' | 'merge' | 'delete'>().notNull(),
+  summary: text().notNull(),
+  recordChanges: createJsonColumn<RecordChange[]>(),
+  createdAt: text().notNull(),
+  undoneAt: text(),
 });

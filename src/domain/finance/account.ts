@@ -13,3 +13,19 @@ export const accountFieldsSchema = z.object({
 export type AccountInput = z.input<typeof accountFieldsSchema>;
 export type AccountFields = z.output<typeof accountFieldsSchema>;
 export type Account = RecordMetadata & AccountFields;
+
+export type AccountWithBalance = Account & {
+  /** Includes future-dated transactions and excludes holdings. */
+  balanceMinor: number;
+  /** `balanceMinor` plus the market value of the account's holdings. */
+  valueMinor: number;
+  holdingCount: number;
+};
+
+export const ACCOUNT_TYPE_LABELS: Record<Account['type'], string> = {
+  bank: 'Bank account',
+  cash: 'Cash',
+  card: 'Card',
+  savings: 'Savings',
+  investment: 'Investment',
+};

@@ -21,3 +21,10 @@ export const budgetFieldsSchema = z.object({
 
 export type BudgetFields = z.output<typeof budgetFieldsSchema>;
 export type Budget = RecordMetadata & BudgetFields;
+export type BudgetPeriod = Budget['period'];
+
+export const BUDGET_PERIOD_LABELS: Record<BudgetPeriod, { adjective: string; unit: string }> = {
+  weekly: { adjective: 'Weekly', unit: 'week' },
+  monthly: { adjective: 'Monthly', unit: 'month' },
+  yearly: { adjective: 'Yearly', unit: 'year' },
+};

@@ -22,3 +22,11 @@ export const categoryFieldsSchema = z.object({
 export type CategoryInput = z.input<typeof categoryFieldsSchema>;
 export type CategoryFields = z.output<typeof categoryFieldsSchema>;
 export type Category = RecordMetadata & CategoryFields;
+export type CategoryKind = Category['kind'];
+
+export const UNCATEGORIZED_LABEL = 'Uncategorised';
+
+/** Sibling names must differ in this form. */
+export function normalizeCategoryName(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}

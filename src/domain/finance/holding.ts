@@ -13,3 +13,14 @@ export const holdingFieldsSchema = z.object({
 
 export type HoldingFields = z.output<typeof holdingFieldsSchema>;
 export type Holding = RecordMetadata & HoldingFields;
+
+/** Multiplies in exact decimal arithmetic and rounds once, half up. */
+export function calculateMarketValue({
+  quantity,
+  currentPriceMinor,
+}: Pick<Holding, 'quantity' | 'currentPriceMinor'>): number {
+  const [integerDigits = '', fractionDigits = ''] = quantity.split('.');
+  const scale = BigInt(`1${'0'.repeat(fractionDigits.length)}`);
+  const scaledValue = BigInt(integerDigits + fractionDigits) * BigInt(currentPriceMinor);
+  return Number((scaledValue + scale / 2n) / scale);
+}

@@ -25,3 +25,10 @@ export const transactionFieldsSchema = z.object({
 export type TransactionInput = z.input<typeof transactionFieldsSchema>;
 export type TransactionFields = z.output<typeof transactionFieldsSchema>;
 export type Transaction = RecordMetadata & TransactionFields;
+export type TransactionType = Transaction['type'];
+
+export const TRANSACTION_TYPE_LABELS: Record<TransactionType, string> = {
+  expense: 'Expense',
+  income: 'Income',
+  transfer: 'Transfer',
+};

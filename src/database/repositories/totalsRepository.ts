@@ -1,0 +1,102 @@
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+
+import { resolveCategoryId } from '@/domain/finance/categoryTree';
+import type {
+  CashFlow,
+  TransactionFilter,
+  TransactionTotals,
+} from '@/domain/finance/transactionFilter';
+import type { LocalDate } from '@/domain/time/localTime';
+
+import { getCategoryTree } from './categoryRepository';
+import { buildFilterCondition, CASH_FLOW } from './transactionConditions';
+import { isLive } from '../recordTables';
+import { accounts, transactions } from '../schema/financeTables';
+import type { DatabaseHandle } from '../types';
+
+export type CategoryTotals = TransactionTotals & { categoryId: string | null };
+export type PeriodTotals = TransactionTotals & { startDate: LocalDate };
+
+const PERIOD_STARTS = {
+  day: sql<LocalDate>`substr(${transactions.occurredAt}, 1, 10)`,
+  month: sql<LocalDate>`substr(${transactions.occurredAt}, 1, 8) || '01'`,
+};
+
+function sumFlow(flow: CashFlow, amount: SQL): SQL<number> {
+  return sql`coalesce(sum(${amount}) filter (where ${CASH_FLOW} = ${flow}), 0)`;
+}
+
+function selectTotals<Key>(db: DatabaseHandle, condition: SQL | undefined, groupKey: SQL<Key>) {
+  const { type, amountMinor } = transactions;
+  return (
+    db
+      .select({
+        groupKey,
+        totals: {
+          currency: accounts.currency,
+          spendingMinor: sumFlow(
+            'spending',
+            sql`iif(${type} = 'expense', ${amountMinor}, -${amountMinor})`,
+          ),
+          incomeMinor: sumFlow('income', sql`${amountMinor}`),
+          transactionCount: count(),
+        },
+      })
+      .from(transactions)
+      // SQLite does not reorder a cross join, so `condition` chooses the covering index.
+      .crossJoin(accounts)
+      .where(and(eq(accounts.id, transactions.accountId), isLive(transactions), condition))
+      .groupBy(groupKey, accounts.currency)
+  );
+}
+
+/** Returns one entry per currency. */
+export async function sumTransactions(
+  db: DatabaseHandle,
+  condition: SQL | undefined,
+): Promise<TransactionTotals[]> {
+  return (await selectTotals(db, condition, sql`null`)).map(({ totals }) => totals);
+}
+
+/** Returns spending and income per currency. */
+export async function listCurrencyTotals(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+): Promise<TransactionTotals[]> {
+  return sumTransactions(db, await buildFilterCondition(db, filter));
+}
+
+/** Returns one entry per currency and day or month that has a transaction. */
+export async function listPeriodTotals(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+  period: keyof typeof PERIOD_STARTS,
+): Promise<PeriodTotals[]> {
+  const condition = await buildFilterCondition(db, filter);
+  const rows = await selectTotals(db, condition, PERIOD_STARTS[period]);
+  return rows.map(({ groupKey, totals }) => ({ ...totals, startDate: groupKey }));
+}
+
+/** Returns one entry per currency and resolved category. An entry excludes descendants. */
+export async function listCategoryTotals(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+): Promise<CategoryTotals[]> {
+  const tree = await getCategoryTree(db);
+  const condition = await buildFilterCondition(db, filter);
+  const rows = await selectTotals(db, condition, sql<string | null>`${transactions.categoryId}`);
+  const entries = new Map<string, CategoryTotals>();
+  for (const { groupKey, totals } of rows) {
+    const categoryId = resolveCategoryId(tree, groupKey);
+    const entryKey = `${categoryId}/${totals.currency}`;
+    const entry = entries.get(entryKey);
+    if (entry) {
+      entry.spendingMinor += totals.spendingMinor;
+      entry.incomeMinor += totals.incomeMinor;
+      entry.transactionCount += totals.transactionCount;
+    } else {
+      entries.set(entryKey, { ...totals, categoryId });
+    }
+  }
+  return [...entries.values()];
+}

@@ -1,0 +1,65 @@
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { findCategory, type CategoryNode } from '@/domain/finance/categoryTree';
+import type { Transaction } from '@/domain/finance/transaction';
+import type { CashFlow, TransactionFilter } from '@/domain/finance/transactionFilter';
+
+import { getCategoryTree } from './categoryRepository';
+import { getSettings } from './settingsRepository';
+import { buildFilterCondition, CASH_FLOW } from './transactionConditions';
+import { isLive } from '../recordTables';
+import { accounts, holdings, transactions } from '../schema/financeTables';
+import type { DatabaseHandle } from '../types';
+
+export type TransactionListItem = Transaction & {
+  currency: string;
+  flow: CashFlow | null;
+  category: CategoryNode | null;
+  accountName: string | null;
+  toAccountName: string | null;
+  holdingSymbol: string | null;
+};
+
+const toAccounts = alias(accounts, 'to_accounts');
+
+/** Selects live transactions with their references resolved, newest first. */
+export async function selectTransactions(
+  db: DatabaseHandle,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<TransactionListItem[]> {
+  const tree = await getCategoryTree(db);
+  const { defaultCurrency } = await getSettings(db);
+  const rows = await db
+    .select({
+      transaction: transactions,
+      flow: CASH_FLOW,
+      currency: accounts.currency,
+      accountName: accounts.name,
+      toAccountName: toAccounts.name,
+      holdingSymbol: holdings.symbol,
+    })
+    .from(transactions)
+    .leftJoin(accounts, eq(accounts.id, transactions.accountId))
+    .leftJoin(toAccounts, eq(toAccounts.id, transactions.toAccountId))
+    .leftJoin(holdings, eq(holdings.id, transactions.holdingId))
+    .where(and(isLive(transactions), condition))
+    .orderBy(desc(transactions.occurredAt), desc(transactions.createdAt), desc(transactions.id))
+    .limit(limit);
+  return rows.map(({ transaction, currency, ...references }) => ({
+    ...transaction,
+    ...references,
+    // Sync can deliver a transaction before its account.
+    currency: currency ?? defaultCurrency,
+    category: findCategory(tree, transaction.categoryId),
+  }));
+}
+
+export async function listTransactions(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<TransactionListItem[]> {
+  return selectTransactions(db, await buildFilterCondition(db, filter), limit);
+}

@@ -1,0 +1,27 @@
+import type { TransactionType } from './transaction';
+import type { DateRange } from '../time/localTime';
+
+/** A refund belongs to `spending`. Transfers and uncategorized holding trades have no flow. */
+export type CashFlow = 'spending' | 'income';
+
+/** Lists and totals take the same filter, so a figure equals the sum of the rows that it opens. */
+export type TransactionFilter = {
+  range?: DateRange;
+  /** Matches both sides of a transfer. */
+  accountId?: string;
+  /** Includes descendants and replaced categories. Null selects uncategorized transactions. */
+  categoryId?: string | null;
+  type?: TransactionType;
+  flow?: CashFlow;
+  currency?: string;
+  /** Matches the note, the category's or account's name, or the amount as read in `locale`. */
+  search?: { text: string; locale: string };
+};
+
+export type TransactionTotals = {
+  currency: string;
+  /** Expenses less refunds. */
+  spendingMinor: number;
+  incomeMinor: number;
+  transactionCount: number;
+};

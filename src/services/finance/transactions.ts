@@ -1,0 +1,122 @@
+import { findRecord, findStoredRecord, getRecord } from '@/database/readRecords';
+import { getCategoryTree } from '@/database/repositories/categoryRepository';
+import type { DatabaseHandle, WriteTransaction } from '@/database/types';
+import { deleteRecord, insertRecord, updateRecord } from '@/database/write/writeRecords';
+import { DomainError, parseInput } from '@/domain/errors';
+import type { DomainEvent } from '@/domain/events';
+import type { Account } from '@/domain/finance/account';
+import { findCategory, type CategoryTree } from '@/domain/finance/categoryTree';
+import {
+  transactionFieldsSchema,
+  type Transaction,
+  type TransactionFields,
+  type TransactionInput,
+} from '@/domain/finance/transaction';
+
+async function validateAccount(
+  db: DatabaseHandle,
+  field: 'accountId' | 'toAccountId',
+  fields: TransactionFields,
+  stored: Transaction | undefined,
+): Promise<Account> {
+  const id = fields[field];
+  const account = id === null ? null : await findStoredRecord(db, 'account', id);
+  if (account === null) throw new DomainError('Choose an account', field);
+  if (id === stored?.[field]) return account;
+  if (account.deletedAt !== null) {
+    throw new DomainError(`The account ${account.name} has been deleted`, field);
+  }
+  if (account.archived) throw new DomainError(`The account ${account.name} is archived`, field);
+  return account;
+}
+
+/** Returns the resolved `categoryId`. An income may have an expense category: it is a refund. */
+function validateCategory(
+  tree: CategoryTree,
+  { type, categoryId }: Pick<TransactionFields, 'type' | 'categoryId'>,
+): string | null {
+  if (categoryId !== null && !tree.storedById.has(categoryId)) {
+    throw new DomainError('Choose a category', 'categoryId');
+  }
+  const category = findCategory(tree, categoryId);
+  if (type === 'expense' && category?.kind === 'income') {
+    throw new DomainError('An expense needs an expense category', 'categoryId');
+  }
+  return category?.id ?? null;
+}
+
+/**
+ * Returns the fields to store, or throws a DomainError that names the invalid field. A reference
+ * that `stored` already has is accepted, so an archived account's transactions stay editable.
+ */
+export async function validateTransaction(
+  db: DatabaseHandle,
+  input: TransactionInput,
+  stored?: Transaction,
+): Promise<TransactionFields> {
+  const fields = parseInput(transactionFieldsSchema, input);
+  const account = await validateAccount(db, 'accountId', fields, stored);
+
+  if (fields.type === 'transfer') {
+    const toAccount = await validateAccount(db, 'toAccountId', fields, stored);
+    if (toAccount.id === account.id) {
+      throw new DomainError('Choose two different accounts', 'toAccountId');
+    }
+    if (toAccount.currency !== account.currency) {
+      throw new DomainError('Transfers need matching currencies', 'toAccountId');
+    }
+    return { ...fields, categoryId: null, holdingId: null };
+  }
+
+  const hasNewHolding = fields.holdingId !== null && fields.holdingId !== stored?.holdingId;
+  if (hasNewHolding && !(await findRecord(db, 'holding', fields.holdingId))) {
+    throw new DomainError('This holding has been deleted', 'holdingId');
+  }
+  const keepsCategory = fields.categoryId === stored?.categoryId && fields.type === stored.type;
+  const categoryId = keepsCategory
+    ? fields.categoryId
+    : validateCategory(await getCategoryTree(db), fields);
+  return { ...fields, categoryId, toAccountId: null };
+}
+
+export async function createTransaction(
+  tx: WriteTransaction,
+  input: TransactionInput,
+): Promise<{ transaction: Transaction; events: DomainEvent[] }> {
+  const fields = await validateTransaction(tx.db, input);
+  const transaction = await insertRecord(tx, 'transaction', fields);
+  return { transaction, events: [{ type: 'transaction_created', transaction }] };
+}
+
+export async function updateTransaction(
+  tx: WriteTransaction,
+  id: string,
+  changes: Partial<TransactionFields>,
+): Promise<Transaction> {
+  const stored = await getRecord(tx.db, 'transaction', id);
+  const fields = await validateTransaction(tx.db, { ...stored, ...changes }, stored);
+  return updateRecord(tx, 'transaction', id, fields);
+}
+
+export async function deleteTransactions(
+  tx: WriteTransaction,
+  ids: readonly string[],
+): Promise<void> {
+  for (const id of ids) await deleteRecord(tx, 'transaction', id);
+}
+
+/** Skips transfers, which have no category. */
+export async function categorizeTransactions(
+  tx: WriteTransaction,
+  ids: readonly string[],
+  categoryId: string | null,
+): Promise<void> {
+  const tree = await getCategoryTree(tx.db);
+  for (const id of ids) {
+    const { type } = await getRecord(tx.db, 'transaction', id);
+    if (type === 'transfer') continue;
+    await updateRecord(tx, 'transaction', id, {
+      categoryId: validateCategory(tree, { type, categoryId }),
+    });
+  }
+}
