@@ -98,6 +98,15 @@ CREATE TABLE `categories` (
 	`replaced_by_id` text
 );
 --> statement-breakpoint
+CREATE TABLE `category_changes` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`action` text NOT NULL,
+	`summary` text NOT NULL,
+	`record_changes` text NOT NULL,
+	`created_at` text NOT NULL,
+	`undone_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `holdings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -131,7 +140,11 @@ CREATE TABLE `transactions` (
 	`note` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `transactions_occurred` ON `transactions` (`deleted_at`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `transactions_occurred` ON `transactions` (`deleted_at`,`occurred_at`,`type`,`amount_minor`,`account_id`,`to_account_id`,`category_id`,`holding_id`);--> statement-breakpoint
+CREATE INDEX `transactions_category` ON `transactions` (`category_id`,`deleted_at`,`occurred_at`,`type`,`amount_minor`,`account_id`,`holding_id`);--> statement-breakpoint
+CREATE INDEX `transactions_account` ON `transactions` (`account_id`,`deleted_at`,`type`,`amount_minor`);--> statement-breakpoint
+CREATE INDEX `transactions_to_account` ON `transactions` (`to_account_id`,`deleted_at`,`amount_minor`);--> statement-breakpoint
+CREATE INDEX `transactions_holding` ON `transactions` (`holding_id`,`deleted_at`,`occurred_at`);--> statement-breakpoint
 CREATE TABLE `diary_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
