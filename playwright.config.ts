@@ -5,12 +5,13 @@ import { API_PORT, API_URL, PREVIEW_PORT } from './e2e/support/ports';
 
 // PREVIEW_URL selects a running preview, such as that of `npm run dev`, instead of a new export.
 const runningPreviewUrl = process.env.PREVIEW_URL;
+const previewUrl = runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`;
 
 const apiServer = {
-  command: 'npx tsx dev/testMain.ts',
+  command: 'node --import tsx dev/testMain.ts',
   cwd: 'server',
   url: `${API_URL}/health`,
-  env: { PORT: String(API_PORT) },
+  env: { PORT: String(API_PORT), CORS_ORIGINS: new URL(previewUrl).origin },
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
 };
 
@@ -29,7 +30,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`,
+    baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,

@@ -1,5 +1,10 @@
+import { registerUser } from '../src/modules/auth/authService.js';
+import { findUserByEmail } from '../src/modules/auth/userQueries.js';
+import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './databases.js';
-import { createDevApp } from './devApp.js';
+import { createDevContext } from './devContext.js';
+
+const TEST_LOGIN = { email: 'demo@example.com', password: 'tessera-demo' };
 
 await ensureDevDatabase().catch((error: NodeJS.ErrnoException) => {
   const reason = error.message || error.code;
@@ -7,5 +12,12 @@ await ensureDevDatabase().catch((error: NodeJS.ErrnoException) => {
   process.exit(1);
 });
 
-const { app, config } = await createDevApp({ DATABASE_URL: DEV_DATABASE_URL });
-app.listen(config.PORT, () => console.log(`Listening on http://localhost:${config.PORT}`));
+const context = await createDevContext({ DATABASE_URL: DEV_DATABASE_URL });
+if (!(await findUserByEmail(context.database, TEST_LOGIN.email))) {
+  await registerUser(context, TEST_LOGIN);
+}
+const server = await startServer(context);
+console.log(`Test login: ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}`);
+
+await waitForShutdownSignal();
+await server.stopServer();

@@ -1,20 +1,27 @@
+import compression from 'compression';
+import cors from 'cors';
 import express, { type Express } from 'express';
-import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
+import helmet from 'helmet';
 
-import type { Database } from './db/database.js';
+import type { AppContext } from './context.js';
+import { createRouter } from './http/createRouter.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
-import { createHealthRouter } from './modules/health/healthRoutes.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { requireHttps } from './middleware/requireHttps.js';
+import { ROUTES } from './routes.js';
 
-export function createApp({ database, logger }: { database: Database; logger: Logger }): Express {
-  // The default serializers log every header, which includes the bearer token.
-  const serializers = {
-    req: ({ method, url }: { method: string; url: string }) => ({ method, url }),
-    res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
-  };
-  return express()
-    .use(pinoHttp({ logger, serializers }))
-    .use(createHealthRouter(database))
-    .use(handleUnknownRoute)
-    .use(handleError);
+export function createApp(context: AppContext): Express {
+  const { config, logger } = context;
+  const isProduction = config.NODE_ENV === 'production';
+
+  const app = express().set('trust proxy', config.TRUST_PROXY).disable('etag');
+  app.use(createRequestLogger(logger));
+  app.use(helmet({ strictTransportSecurity: isProduction }));
+  if (isProduction) app.use(requireHttps);
+  app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'] }));
+  app.use(compression());
+  app.use(createRouter(context, ROUTES));
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
 }

@@ -13,3 +13,8 @@ export class HttpError extends Error {
     super(message);
   }
 }
+
+/** Returns the first issue as "path: message". */
+export function describeValidationError({ issues: [issue] }: z.ZodError, rootName: string): string {
+  return `${issue?.path.join('.') || rootName}: ${issue?.message}`;
+}

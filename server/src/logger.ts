@@ -1,9 +1,10 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type Logger } from 'pino';
 
-/** A DrizzleQueryError's message includes the bound parameters, so only its cause is logged. */
+import { unwrapQueryError } from './db/databaseErrors.js';
+
+/** Omits an error's other properties, which can hold query parameters or a request body. */
 export function serializeError(error: unknown) {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  const cause = unwrapQueryError(error);
   return cause instanceof Error ? { type: cause.name, stack: cause.stack } : { type: typeof cause };
 }
 
