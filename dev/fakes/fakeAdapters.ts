@@ -88,7 +88,11 @@ export function createFakeAdapters(sqlExecutor: SqlExecutor) {
     timePicker: { type: 'control', Control: FakeTimeControl },
     notifier: createFakeNotifier(),
     tokenStore: createFakeTokenStore(),
-    deviceAuthenticator: { isAvailable: async () => true, authenticate: async () => true },
+    deviceAuthenticator: {
+      isAvailable: async () => true,
+      authenticate: async () => true,
+      async setPreviewHidden() {},
+    },
     fileAccess: createFakeFileAccess(),
     connectivity: createFakeConnectivity(),
     backgroundScheduler: { async registerPeriodicTask() {} },

@@ -17,6 +17,7 @@ const tokenStore: TokenStore = {
 
 const deviceAuthenticator: DeviceAuthenticator = {
   isAvailable: async () => true,
+  setPreviewHidden: async () => undefined,
   authenticate: (promptMessage) =>
     new Promise((resolve) =>
       showSystemPanel({

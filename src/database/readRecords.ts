@@ -73,3 +73,9 @@ export function listRecords<Type extends RecordType>(
 ): Promise<RecordOf<Type>[]> {
   return selectRecords(db, type, isLive);
 }
+
+export async function hasRecords(db: DatabaseHandle, type: RecordType): Promise<boolean> {
+  const table = RECORD_TABLES[type];
+  const rows = await db.select({ id: table.id }).from(table).where(isLive(table)).limit(1);
+  return rows.length > 0;
+}

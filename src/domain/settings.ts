@@ -6,6 +6,13 @@ import { currencySchema, type RecordMetadata } from './records/fieldSchemas';
 
 export const SETTINGS_ID = deriveId('settings');
 
+export const VIEWS_BY_MODULE = {
+  productivity: ['Today', 'Calendar', 'Tasks', 'Projects', 'Habits'],
+  finance: ['Accounts', 'Transactions', 'Budgets', 'Categories', 'Analytics', 'Investments'],
+  automation: ['Automations', 'Templates', 'RunLog'],
+  calendar: ['day', 'week', 'month', 'agenda'],
+} as const;
+
 const enabledByDefaultSchema = z.boolean().default(true);
 
 export const settingsFieldsSchema = z.object({
@@ -24,12 +31,10 @@ export const settingsFieldsSchema = z.object({
     .prefault({}),
   defaultViews: z
     .object({
-      productivity: z.enum(['Today', 'Calendar', 'Tasks', 'Projects', 'Habits']).default('Today'),
-      finance: z
-        .enum(['Accounts', 'Transactions', 'Budgets', 'Categories', 'Analytics', 'Investments'])
-        .default('Accounts'),
-      automation: z.enum(['Automations', 'Templates', 'RunLog']).default('Automations'),
-      calendar: z.enum(['day', 'week', 'month', 'agenda']).default('day'),
+      productivity: z.enum(VIEWS_BY_MODULE.productivity).default('Today'),
+      finance: z.enum(VIEWS_BY_MODULE.finance).default('Accounts'),
+      automation: z.enum(VIEWS_BY_MODULE.automation).default('Automations'),
+      calendar: z.enum(VIEWS_BY_MODULE.calendar).default('day'),
     })
     .prefault({}),
   calendarFilters: z

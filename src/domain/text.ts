@@ -27,3 +27,15 @@ export function quoteTitle(title: string): string {
   if (characters.length <= QUOTED_TITLE_LENGTH) return `“${title}”`;
   return `“${characters.slice(0, QUOTED_TITLE_LENGTH).join('').trimEnd()}…”`;
 }
+
+const EXCERPT_LENGTH = 160;
+const EXCERPT_LEAD_LENGTH = 24;
+
+/** Returns one short line of `text`, starting near the first word of `searchText` when given. */
+export function getExcerpt(text: string, searchText = ''): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  const [firstWord = ''] = normalizeSearchText(searchText).split(' ');
+  const matchIndex = normalizeSearchText(line).indexOf(firstWord);
+  const startIndex = line.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
+  return (startIndex > 0 ? '…' : '') + line.slice(startIndex, startIndex + EXCERPT_LENGTH);
+}

@@ -67,6 +67,8 @@ export type DeviceAuthenticator = {
   /** False when the device has no passcode. */
   isAvailable(): Promise<boolean>;
   authenticate(promptMessage: string): Promise<boolean>;
+  /** Hides the app's content in the system's app switcher. */
+  setPreviewHidden(isHidden: boolean): Promise<void>;
 };
 
 export type PickedFile = { name: string; sizeBytes: number; readText(): Promise<string> };

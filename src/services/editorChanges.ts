@@ -25,3 +25,15 @@ export async function preserveConcurrentEdit<Type extends RecordType>(
     });
   }
 }
+
+/** Returns the `fields` that the user changed from `baseline`, after preserving a concurrent edit. */
+export async function resolveEditorChanges<Type extends RecordType>(
+  tx: WriteTransaction,
+  type: Type,
+  baseline: RecordOf<Type>,
+  fields: FieldsOf<Type>,
+): Promise<Partial<FieldsOf<Type>>> {
+  const changes = getChangedFields<FieldsOf<Type>>(baseline, fields);
+  await preserveConcurrentEdit(tx, type, baseline, changes);
+  return changes;
+}

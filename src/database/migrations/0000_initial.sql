@@ -201,7 +201,7 @@ CREATE TABLE `notes` (
 	`body` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `notes_order` ON `notes` (`deleted_at`,`pinned`,`created_at`);--> statement-breakpoint
+CREATE INDEX `notes_order` ON `notes` (`deleted_at`,`pinned`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

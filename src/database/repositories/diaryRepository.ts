@@ -1,8 +1,13 @@
 import { and, desc, gte, lt } from 'drizzle-orm';
 
-import type { DiaryEntry } from '@/domain/planner/diaryEntry';
+import {
+  getDiaryEntryId,
+  type DiaryEntry,
+  type DiaryEntryFields,
+} from '@/domain/planner/diaryEntry';
 import type { DateRange, LocalDate } from '@/domain/time/localTime';
 
+import { findRecord } from '../readRecords';
 import { isLive } from '../recordTables';
 import { diaryEntries } from '../schema/plannerTables';
 import type { DatabaseHandle } from '../types';
@@ -30,4 +35,13 @@ export function listDiaryEntriesBefore(
     .where(and(isLive(diaryEntries), lt(diaryEntries.date, date)))
     .orderBy(desc(diaryEntries.date))
     .limit(limit);
+}
+
+/** Returns blank fields for a date with no entry. */
+export async function getDiaryFields(
+  db: DatabaseHandle,
+  date: LocalDate,
+): Promise<DiaryEntryFields> {
+  const entry = await findRecord(db, 'diary_entry', getDiaryEntryId(date));
+  return { date, text: entry?.text ?? '', mood: entry?.mood ?? null };
 }

@@ -1,7 +1,6 @@
 import {
   and,
   asc,
-  count,
   desc,
   eq,
   gte,
@@ -24,6 +23,7 @@ import {
 
 import { isLive } from '../recordTables';
 import { projects, tasks } from '../schema/plannerTables';
+import { selectMatchingIds } from '../searchIndex';
 import type { DatabaseHandle } from '../types';
 
 export type TaskFilter =
@@ -32,6 +32,8 @@ export type TaskSort = 'dueDate' | 'priority';
 export type TaskListItem = Task & { projectName: string | null };
 
 type TaskQuery = { filter: TaskFilter; now: LocalDateTime };
+
+const DUE_ORDER = sql`${tasks.dueAt} asc nulls last`;
 
 /** The SQL form of isTaskOverdue. */
 function isOverdue(now: LocalDateTime): SQL | undefined {
@@ -88,9 +90,10 @@ export function listOpenTasks(
   db: DatabaseHandle,
   query: TaskQuery & { sort: TaskSort; limit?: number },
 ): Promise<TaskListItem[]> {
-  const dueOrder = sql`${tasks.dueAt} asc nulls last`;
   const sortOrder =
-    query.sort === 'priority' ? [desc(tasks.priority), dueOrder] : [dueOrder, desc(tasks.priority)];
+    query.sort === 'priority'
+      ? [desc(tasks.priority), DUE_ORDER]
+      : [DUE_ORDER, desc(tasks.priority)];
   return listTasks(db, {
     where: matchesOpenFilter(query),
     orderBy: [...sortOrder, asc(tasks.createdAt)],
@@ -110,9 +113,35 @@ export function listClosedTasks(
   });
 }
 
-export async function countOpenTasks(db: DatabaseHandle, query: TaskQuery): Promise<number> {
-  const [row] = await db.select({ taskCount: count() }).from(tasks).where(matchesOpenFilter(query));
-  return row?.taskCount ?? 0;
+export async function countTasksDoneOn(db: DatabaseHandle, date: LocalDate): Promise<number> {
+  const [row] = await db
+    // The status is not in the condition, so that SQLite chooses the index on `completedAt`.
+    .select({ doneCount: sql<number>`total(${tasks.status} = 'done')` })
+    .from(tasks)
+    .where(
+      and(
+        isLive(tasks),
+        gte(tasks.completedAt, toInstant(date)),
+        lt(tasks.completedAt, toInstant(addDays(date, 1))),
+      ),
+    );
+  return row?.doneCount ?? 0;
+}
+
+export function searchOpenTasks(
+  db: DatabaseHandle,
+  searchText: string,
+  limit: number,
+): Promise<TaskListItem[]> {
+  const matchesText =
+    searchText.trim() === ''
+      ? undefined
+      : inArray(tasks.id, selectMatchingIds(db, 'task', searchText));
+  return listTasks(db, {
+    where: and(eq(tasks.status, 'open'), matchesText),
+    orderBy: [DUE_ORDER],
+    limit,
+  });
 }
 
 export function listOneOffTasksWithReminder(

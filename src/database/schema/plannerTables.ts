@@ -107,7 +107,7 @@ export const notes = sqliteTable(
     pinned: createBooleanColumn(),
     body: text().notNull(),
   },
-  (table) => [index('notes_order').on(table.deletedAt, table.pinned, table.createdAt)],
+  (table) => [index('notes_order').on(table.deletedAt, table.pinned, table.updatedAt)],
 );
 
 export const timerSessions = sqliteTable(

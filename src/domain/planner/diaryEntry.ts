@@ -19,3 +19,11 @@ export type DiaryEntry = RecordMetadata & DiaryEntryFields;
 export function getDiaryEntryId(date: LocalDate): string {
   return deriveId('diary_entry', date);
 }
+
+export function isDiaryEntryBlank({ text, mood }: DiaryEntryFields): boolean {
+  return text.trim() === '' && mood === null;
+}
+
+export function appendParagraph(text: string, paragraph: string): string {
+  return [text.trimEnd(), paragraph].filter(Boolean).join('\n\n');
+}

@@ -33,6 +33,6 @@ export const habitCheckFieldsSchema = z.object({
 });
 
 export type HabitSchedule = z.output<typeof habitScheduleSchema>;
-export type HabitInput = z.input<typeof habitFieldsSchema>;
+export type HabitInput = Omit<z.input<typeof habitFieldsSchema>, 'startDate' | 'scheduleHistory'>;
 export type HabitFields = z.output<typeof habitFieldsSchema>;
 export type Habit = RecordMetadata & HabitFields;

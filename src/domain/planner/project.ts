@@ -19,3 +19,8 @@ export const projectFieldsSchema = z.object({
 export type ProjectInput = z.input<typeof projectFieldsSchema>;
 export type ProjectFields = z.output<typeof projectFieldsSchema>;
 export type Project = RecordMetadata & ProjectFields;
+
+/** Cancelled tasks do not count, and a project with no tasks is at 0. */
+export function calculateProjectProgress(counts: { openCount: number; doneCount: number }): number {
+  return counts.doneCount === 0 ? 0 : counts.doneCount / (counts.openCount + counts.doneCount);
+}

@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { seriesFieldsShape } from './seriesFields';
 import {
+  getSchemaDefaults,
   localDateTimeSchema,
   referenceSchema,
   titleSchema,
   type RecordMetadata,
 } from '../records/fieldSchemas';
-import type { LocalDateTime } from '../time/localTime';
+import { getNextHour, type LocalDateTime } from '../time/localTime';
 
 export const reminderFieldsSchema = z.object({
   title: titleSchema,
@@ -25,4 +26,17 @@ export type Reminder = RecordMetadata & ReminderFields;
 
 export function isReminderDone(reminder: ReminderFields, occurrenceAt: LocalDateTime): boolean {
   return reminder.completedThrough !== null && occurrenceAt <= reminder.completedThrough;
+}
+
+/** Returns the values of a new reminder's form, set for the next whole hour. */
+export function createReminderDraft(
+  now: LocalDateTime,
+  overrides: Partial<ReminderInput> = {},
+): ReminderFields {
+  return {
+    ...getSchemaDefaults(reminderFieldsSchema),
+    title: '',
+    fireAt: getNextHour(now),
+    ...overrides,
+  };
 }

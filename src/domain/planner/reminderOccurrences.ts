@@ -3,8 +3,8 @@ import { getSeries } from './seriesRecord';
 import { listNextOccurrences, listOccurrences, type Series } from '../recurrence/occurrences';
 import { addDays, getDatePart, type LocalDate, type LocalDateTime } from '../time/localTime';
 
-/** Returns the latest occurrence at or before `now`, which is the one that a snooze refers to. */
-export function findSnoozedOccurrence(reminder: ReminderFields, now: LocalDateTime): LocalDateTime {
+/** Returns the latest occurrence at or before `now`, or else the first. A snooze refers to it. */
+export function findLatestOccurrence(reminder: ReminderFields, now: LocalDateTime): LocalDateTime {
   const series = getSeries(reminder);
   const range = { from: getDatePart(reminder.fireAt), to: addDays(getDatePart(now), 1) };
   const occurrences = series ? listOccurrences(series, range) : [];

@@ -45,6 +45,11 @@ export type FieldsOf<Type extends RecordType> = z.output<(typeof RECORD_FIELD_SC
 export type RecordOf<Type extends RecordType> = RecordMetadata & FieldsOf<Type>;
 export type AnyRecord = RecordOf<RecordType>;
 
+/** A union in which `type` narrows `record`. */
+export type TypedRecord<Types extends RecordType> = {
+  [Type in Types]: { type: Type; record: RecordOf<Type> };
+}[Types];
+
 export const RECORD_TYPES = Object.keys(RECORD_FIELD_SCHEMAS) as RecordType[];
 
 export function isRecordType(type: string): type is RecordType {

@@ -46,6 +46,19 @@ export function formatDuration(durationMin: number): string {
   return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount} min`;
 }
 
+/** Like formatDuration, with seconds for less than a minute. */
+export function formatLoggedTime(durationSec: number): string {
+  if (durationSec > 0 && durationSec < 60) return `${durationSec} s`;
+  return formatDuration(Math.round(durationSec / 60));
+}
+
+/** Returns "18:42", or "1:05:00" from one hour. */
+export function formatTimerClock(durationSec: number): string {
+  const hourCount = Math.floor(durationSec / 3600);
+  const minutesAndSeconds = moment.utc(durationSec * 1000).format('mm:ss');
+  return hourCount > 0 ? `${hourCount}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
 /** Returns "just now" or "3 days ago". */
 export function formatAge(instant: Instant, now: Date): string {
   const isRecent = moment(now).diff(instant, 'minutes') < 1;

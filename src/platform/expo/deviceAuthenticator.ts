@@ -1,8 +1,25 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 import type { DeviceAuthenticator } from '../types';
 
+const FULL_BLUR_INTENSITY = 1;
+
 export const deviceAuthenticator: DeviceAuthenticator = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+
   authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+
+  setPreviewHidden(isHidden) {
+    if (Platform.OS === 'ios') {
+      return isHidden
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    // Android hides the preview only through FLAG_SECURE, which also blocks screenshots.
+    return isHidden
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync();
+  },
 };

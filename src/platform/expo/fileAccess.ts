@@ -21,8 +21,7 @@ export const fileAccess: FileAccess = {
     return {
       name: asset.name,
       sizeBytes: file.size,
-      // TextDecoder drops a UTF-8 byte-order mark.
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: () => file.text(),
     };
   },
 };

@@ -9,7 +9,7 @@ import { findActiveTimer } from '@/database/repositories/timerRepository';
 import { MAX_PENDING_NOTIFICATIONS } from '@/domain/notifications/plannedNotification';
 import { createHabitDayReader } from '@/domain/planner/habitSchedule';
 import { isReminderDone, type Reminder } from '@/domain/planner/reminder';
-import { findSnoozedOccurrence } from '@/domain/planner/reminderOccurrences';
+import { findLatestOccurrence } from '@/domain/planner/reminderOccurrences';
 import { getTaskReminderTime, type Task } from '@/domain/planner/task';
 import { getCountdownEnd } from '@/domain/planner/timerSession';
 import { listNextOccurrences } from '@/domain/recurrence/occurrences';
@@ -57,7 +57,7 @@ export const listReminderNotifications: NotificationSource = async ({ db, now, t
       ),
     ),
     ...snoozedReminders.flatMap((reminder) =>
-      buildCandidate(reminder, findSnoozedOccurrence(reminder, now), reminder.snoozedUntil ?? now),
+      buildCandidate(reminder, findLatestOccurrence(reminder, now), reminder.snoozedUntil ?? now),
     ),
   ];
 };

@@ -8,10 +8,7 @@ import type { Habit, HabitFields, HabitInput } from '@/domain/planner/habit';
 import { closeCurrentSchedule, getHabitDay } from '@/domain/planner/habitSchedule';
 import type { LocalDate } from '@/domain/time/localTime';
 
-export function createHabit(
-  tx: WriteTransaction,
-  input: Omit<HabitInput, 'startDate'>,
-): Promise<Habit> {
+export function createHabit(tx: WriteTransaction, input: HabitInput): Promise<Habit> {
   return insertRecord(tx, 'habit', { ...input, startDate: tx.today });
 }
 
@@ -26,6 +23,11 @@ export async function updateHabit(
   const scheduleHistory =
     weekdays || targetPerDay ? closeCurrentSchedule(habit, tx.today) : habit.scheduleHistory;
   return updateRecord(tx, 'habit', id, { ...changes, scheduleHistory });
+}
+
+/** Its check-ins are kept, so restoring the habit restores its streak. */
+export function deleteHabit(tx: WriteTransaction, id: string): Promise<void> {
+  return deleteRecord(tx, 'habit', id);
 }
 
 /** Adds or removes check-ins so that those on `date` add up to `count`. */
