@@ -26,6 +26,6 @@ describe('App', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByRole('tab', { name: 'Tasks' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });
 });

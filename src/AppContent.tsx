@@ -1,7 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { getDeviceValue } from '@/database/deviceValues';
 import { getSettings } from '@/database/repositories/settingsRepository';
+import { AppLockGate } from '@/features/lock/AppLockGate';
 import { FatalErrorScreen } from '@/features/startup/FatalErrorScreen';
 import { RootSurface } from '@/features/startup/RootSurface';
 import { createQueryClient, invalidateOnCommit } from '@/hooks/queryClient';
@@ -10,25 +12,31 @@ import { FormattersProvider } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { SettingsContext } from '@/hooks/useSettings';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { IS_LOCK_ENABLED } from '@/services/appLock';
+import { HAS_COMPLETED_WELCOME } from '@/services/firstLaunch';
 import { startForegroundWork } from '@/services/lifecycle';
 import { StoreProvider } from '@/stores/defineStore';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function ThemedNavigator() {
-  const settingsQuery = useDatabaseQuery({
-    key: ['settings'],
-    topics: ['settings'],
-    read: getSettings,
+  const query = useDatabaseQuery({
+    key: ['appState'],
+    topics: ['settings', 'device_value'],
+    read: async (db) => ({
+      settings: await getSettings(db),
+      isLockEnabled: await getDeviceValue(db, IS_LOCK_ENABLED),
+      hasCompletedWelcome: await getDeviceValue(db, HAS_COMPLETED_WELCOME),
+    }),
   });
-  const settings = settingsQuery.data;
-  if (!settings) {
-    return settingsQuery.isError && <FatalErrorScreen onRetry={settingsQuery.refetch} />;
-  }
+  if (!query.data) return query.isError && <FatalErrorScreen onRetry={query.refetch} />;
+  const { settings, isLockEnabled, hasCompletedWelcome } = query.data;
   return (
     <SettingsContext value={settings}>
       <ThemeProvider mode={settings.theme} accent={settings.accent}>
         <RootSurface>
-          <RootNavigator />
+          <AppLockGate isEnabled={isLockEnabled}>
+            <RootNavigator hasCompletedWelcome={hasCompletedWelcome} />
+          </AppLockGate>
         </RootSurface>
       </ThemeProvider>
     </SettingsContext>

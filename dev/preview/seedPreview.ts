@@ -2,12 +2,13 @@ import { getDeviceValue, setDeviceValue } from '@/database/deviceValues';
 import { getAppServices } from '@/services/appServices';
 import type { AppDependencies } from '@/services/coreServices';
 import { executeCommand } from '@/services/executeCommand';
+import { completeWelcome } from '@/services/firstLaunch';
 
 import { SEEDS } from '../seed/seeds';
 
 const IS_SEEDED = { key: 'previewIsSeeded', defaultValue: false };
 
-/** Runs the named seed, once per database. */
+/** Runs the named seed, once per database, and skips the welcome. */
 export async function seedPreview(
   dependencies: AppDependencies,
   seedName: string | null,
@@ -20,6 +21,7 @@ export async function seedPreview(
   await executeCommand(await getAppServices(dependencies), async (tx) => {
     if (await getDeviceValue(tx.db, IS_SEEDED)) return;
     await seed(tx);
+    await completeWelcome(tx);
     await setDeviceValue(tx, IS_SEEDED, true);
   });
 }

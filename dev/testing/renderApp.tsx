@@ -1,17 +1,24 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { completeWelcome } from '@/services/firstLaunch';
 
 import { createTestContext, type TestContext } from './testContext';
 
 type Name = string | RegExp;
 type Role = Parameters<typeof screen.findByRole>[0];
 
-/** Renders the whole app, on a new database unless `context` is given. */
+/** Renders the whole app, which starts on the welcome screen unless that has been completed. */
+export async function launchApp({ adapters, api }: TestContext): Promise<void> {
+  render(<App adapters={adapters} api={api} />);
+  await screen.findAllByRole('button');
+}
+
+/** Renders the whole app past the welcome, on a new database unless `context` is given. */
 export async function renderApp(context?: TestContext): Promise<TestContext> {
   const testContext = context ?? (await createTestContext());
-  render(<App adapters={testContext.adapters} api={testContext.api} />);
-  await screen.findAllByRole('button');
+  await testContext.execute(completeWelcome);
+  await launchApp(testContext);
   return testContext;
 }
 

@@ -2,6 +2,8 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import { MainHeader } from './MainHeader';
 import { TopTabBar } from './TopTabBar';
@@ -14,23 +16,39 @@ const SCREEN_OPTIONS = { lazy: true, swipeEnabled: false, animationEnabled: fals
 
 type Props = { title: string; tabs: readonly TopTabDefinition[]; initialName: string };
 
-export function TopTabs({ title, tabs, initialName }: Props) {
-  function renderTabBar({ state, navigation }: MaterialTopTabBarProps) {
-    const selectedTab = tabs[state.index];
-    return (
-      <>
-        <MainHeader title={selectedTab?.HeaderTitle ? <selectedTab.HeaderTitle /> : title} />
-        <TopTabBar tabs={tabs} selectedName={selectedTab?.name} onSelect={navigation.navigate} />
-      </>
-    );
-  }
+function TopTabsHeader({
+  title,
+  tabs,
+  initialName,
+  state,
+  navigation,
+}: Props & MaterialTopTabBarProps) {
+  const selectedTab = tabs[state.index];
+  const appliedNameRef = useRef(initialName);
+  // `initialRouteName` applies only on mount, so a changed default view is applied on return.
+  useFocusEffect(
+    useCallback(() => {
+      if (appliedNameRef.current !== initialName) navigation.navigate(initialName);
+      appliedNameRef.current = initialName;
+    }, [initialName, navigation]),
+  );
 
+  return (
+    <>
+      <MainHeader title={selectedTab?.HeaderTitle ? <selectedTab.HeaderTitle /> : title} />
+      <TopTabBar tabs={tabs} selectedName={selectedTab?.name} onSelect={navigation.navigate} />
+    </>
+  );
+}
+
+export function TopTabs(props: Props) {
+  const { title, tabs, initialName } = props;
   if (tabs.length === 0) return <MainHeader title={title} />;
   return (
     <Tabs.Navigator
       initialRouteName={tabs.find(({ name }) => name === initialName)?.name}
       backBehavior="initialRoute"
-      tabBar={renderTabBar}
+      tabBar={(tabBarProps) => <TopTabsHeader {...props} {...tabBarProps} />}
       screenOptions={SCREEN_OPTIONS}
     >
       {tabs.map(({ name, component }) => (

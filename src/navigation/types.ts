@@ -15,6 +15,7 @@ export type MainTabParams = {
 };
 
 export type RootStackParams = {
+  Welcome: undefined;
   Main: NavigatorScreenParams<MainTabParams> | undefined;
 } & ProductivityRoutes &
   FinanceRoutes &

@@ -11,9 +11,14 @@ export type ShowSheet = <Result = void>(
   renderContent: (close: (result?: Result) => void) => ReactNode,
 ) => Promise<Result | undefined>;
 
-type SheetState = { sheets: SheetEntry[]; showSheet: ShowSheet; removeSheet(key: string): void };
+type SheetState = {
+  sheets: SheetEntry[];
+  showSheet: ShowSheet;
+  removeSheet(key: string): void;
+  dismissSheets(): void;
+};
 
-export const useSheetStore = defineStore<SheetState>((set) => ({
+export const useSheetStore = defineStore<SheetState>((set, get) => ({
   sheets: [],
   showSheet: (renderContent) =>
     new Promise((resolve) => {
@@ -36,6 +41,7 @@ export const useSheetStore = defineStore<SheetState>((set) => ({
       Keyboard.dismiss();
       set(({ sheets }) => ({ sheets: [...sheets, entry] }));
     }),
+  dismissSheets: () => get().sheets.forEach((sheet) => !sheet.isClosing && sheet.dismiss()),
   removeSheet: (key) =>
     set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
 }));

@@ -31,6 +31,7 @@ export const TYPOGRAPHY = {
   subtitle: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   heading: { fontFamily: bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   input: { fontFamily: regular, fontSize: 16 },
+  prose: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   rowTitle: { fontFamily: semibold, fontSize: 15, lineHeight: 20 },
   tab: { fontFamily: medium, fontSize: 14, lineHeight: 20 },

@@ -45,7 +45,7 @@ export function FormFooter({ error, children }: { error?: string; children: Reac
 type FormBodyProps = {
   form: Pick<ValidatedForm<unknown>, 'formError' | 'submit'>;
   saveLabel: string;
-  deleteAction?: { label: string; onPress(): void };
+  deleteAction?: { label: string; onPress(): void } | null;
   children: ReactNode;
 };
 

@@ -1,6 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
+
+import type { RootStackParams } from '@/navigation/types';
 
 import { useValidatedForm, type FormOptions, type ValidatedForm } from './useValidatedForm';
 import { useConfirm } from '../sheets/useConfirm';
@@ -8,6 +10,8 @@ import { useConfirm } from '../sheets/useConfirm';
 export type EditorForm<Values> = ValidatedForm<Values> & {
   /** Leaves the screen without asking about unsaved changes. */
   closeEditor(): void;
+  /** After a deletion: also leaves the record's detail screen, when the editor is above it. */
+  closeEditorAndDetail(detailRouteName: keyof RootStackParams): void;
 };
 
 /**
@@ -22,10 +26,10 @@ export function useEditorForm<Values extends FieldValues, Output>({
   const confirm = useConfirm();
   const isClosingRef = useRef(false);
 
-  function closeEditor() {
+  function popScreens(screenCount: number) {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    navigation.goBack();
+    navigation.dispatch(StackActions.pop(screenCount));
   }
 
   const form = useValidatedForm({
@@ -33,7 +37,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
     async onSubmit(output) {
       // The screen still takes taps during its exit transition.
       if (isClosingRef.current) return;
-      if ((await onSubmit(output)) !== false) closeEditor();
+      if ((await onSubmit(output)) !== false) popScreens(1);
     },
   });
 
@@ -50,5 +54,10 @@ export function useEditorForm<Values extends FieldValues, Output>({
     if (shouldClose) navigation.dispatch(data.action);
   });
 
-  return { ...form, closeEditor };
+  return {
+    ...form,
+    closeEditor: () => popScreens(1),
+    closeEditorAndDetail: (detailRouteName) =>
+      popScreens(navigation.getState()?.routes.at(-2)?.name === detailRouteName ? 2 : 1),
+  };
 }

@@ -15,6 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAdapters } from '@/hooks/useServices';
 import { completeReminder, reopenReminder, snoozeAlert } from '@/services/planner/reminders';
 
+import { useDeleteOccurrence } from './useDeleteOccurrence';
 import { useOptionPicker } from '../sheets/useOptionPicker';
 
 function listSnoozeTimes(now: LocalDateTime) {
@@ -26,6 +27,7 @@ function listSnoozeTimes(now: LocalDateTime) {
   ];
 }
 
+/** The async actions resolve to true on success. */
 export function useReminderActions() {
   const navigation = useNavigation();
   const runCommand = useRunCommand();
@@ -34,6 +36,8 @@ export function useReminderActions() {
   const { haptics, clock } = useAdapters();
 
   return {
+    requestDeleteReminder: useDeleteOccurrence('reminder'),
+
     openReminder({ id }: Reminder, occurrenceAt: LocalDateTime): void {
       navigation.navigate('ReminderEdit', {
         reminderId: id,
@@ -41,25 +45,30 @@ export function useReminderActions() {
       });
     },
 
-    async toggleReminder(reminder: Reminder, occurrenceAt: LocalDateTime): Promise<void> {
+    async toggleReminder(reminder: Reminder, occurrenceAt: LocalDateTime): Promise<boolean> {
       const isDone = isReminderDone(reminder, occurrenceAt);
       if (!isDone) haptics.playSuccess();
       const changeStatus = isDone ? reopenReminder : completeReminder;
-      await runCommand((tx) => changeStatus(tx, reminder.id, occurrenceAt), {
+      const outcome = await runCommand((tx) => changeStatus(tx, reminder.id, occurrenceAt), {
         undoMessage: `${quoteTitle(reminder.title)} ${isDone ? 'reopened' : 'done'}`,
       });
+      return outcome !== undefined;
     },
 
-    async requestSnooze({ id }: Reminder): Promise<void> {
+    async requestSnooze({ id }: Reminder): Promise<boolean> {
       const options = listSnoozeTimes(toLocalDateTime(clock.getNow())).map((option) => ({
         ...option,
         description: formatDateTime(option.value),
       }));
       const snoozedUntil = await pickOption({ title: 'Snooze', options });
-      if (snoozedUntil === undefined) return;
-      await runCommand((tx) => snoozeAlert(tx, { type: 'reminder', id }, snoozedUntil), {
-        undoMessage: `Snoozed: ${formatDateTime(snoozedUntil)}`,
-      });
+      if (snoozedUntil === undefined) return false;
+      const outcome = await runCommand(
+        (tx) => snoozeAlert(tx, { type: 'reminder', id }, snoozedUntil),
+        {
+          undoMessage: `Snoozed: ${formatDateTime(snoozedUntil)}`,
+        },
+      );
+      return outcome !== undefined;
     },
   };
 }

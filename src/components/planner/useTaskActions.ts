@@ -5,15 +5,14 @@ import { quoteTitle } from '@/domain/text';
 import type { LocalDate } from '@/domain/time/localTime';
 import { useRunCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useServices';
-import { completeTask, deleteTask, reopenTask } from '@/services/planner/tasks';
+import { completeTask, reopenTask } from '@/services/planner/tasks';
 
-import { useRepeatScopePicker } from './useRepeatScopePicker';
+import { useDeleteOccurrence } from './useDeleteOccurrence';
 
 /** `occurrenceDate` names a projected occurrence. The async actions resolve to true on success. */
 export function useTaskActions() {
   const navigation = useNavigation();
   const runCommand = useRunCommand();
-  const pickScope = useRepeatScopePicker();
   const { haptics } = useAdapters();
 
   return {
@@ -33,15 +32,6 @@ export function useTaskActions() {
       return outcome !== undefined;
     },
 
-    async requestDeleteTask(task: Task, occurrenceDate?: LocalDate): Promise<boolean> {
-      const title = quoteTitle(task.title);
-      const scope = await pickScope({ title: `Delete ${title}?`, record: task, occurrenceDate });
-      if (scope === undefined) return false;
-      const ref = { id: task.id, occurrenceDate };
-      const outcome = await runCommand((tx) => deleteTask(tx, ref, scope), {
-        undoMessage: `${title} deleted`,
-      });
-      return outcome !== undefined;
-    },
+    requestDeleteTask: useDeleteOccurrence('task'),
   };
 }

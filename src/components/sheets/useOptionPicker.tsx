@@ -28,6 +28,8 @@ type PickerOptions<Value> = {
   message?: string;
   options: readonly PickerOption<Value>[];
   selectedValue?: Value;
+  /** Shown when there are no options. */
+  emptyHint?: string;
 };
 
 type OptionRowProps = Omit<PickerOption<unknown>, 'value'> & {
@@ -61,6 +63,7 @@ function OptionSheet<Value>({
   message,
   options,
   selectedValue,
+  emptyHint,
   onSelect,
 }: PickerOptions<Value> & { onSelect(value: Value): void }) {
   const [searchText, setSearchText] = useState('');
@@ -77,7 +80,9 @@ function OptionSheet<Value>({
         )
       }
     >
-      {matchingOptions.length === 0 && <NoResults hint="Try another word." />}
+      {matchingOptions.length === 0 && (
+        <NoResults hint={options.length > 0 ? 'Try another word.' : emptyHint} />
+      )}
       <RowGroup>
         {matchingOptions.map(({ value, ...option }) => (
           <OptionRow

@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useListBottomPadding } from '@/hooks/useBottomInset';
 import { createStyles, RADIUS, SPACING } from '@/theme';
 
 import { Divider } from './Card';
 import { ScrollContent } from './Screen';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+import { useListProps } from './useListProps';
 
 export type ListSection<Item> = {
   key: string;
@@ -53,7 +53,7 @@ export function GroupedList<Item>({
   onEndReached,
 }: Props<Item>) {
   const styles = useStyles();
-  const paddingBottom = useListBottomPadding();
+  const listProps = useListProps();
   if (sections.length === 0) {
     return (
       <ScrollContent>
@@ -87,17 +87,13 @@ export function GroupedList<Item>({
 
   return (
     <FlashList
+      {...listProps}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header && <View style={styles.listHeader}>{header}</View>}
       onEndReached={onEndReached}
-      // By default a row added at the top would be scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
     />
   );
 }

@@ -2,7 +2,8 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 
 import { useProjectPicker } from '@/components/planner/useProjectPicker';
 import { useOptionPicker } from '@/components/sheets/useOptionPicker';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRadioGroup } from '@/components/ui/ChipRadioGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { Toolbar } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
@@ -10,9 +11,9 @@ import type { TaskFilter, TaskSort } from '@/database/repositories/taskRepositor
 import { useRecord } from '@/hooks/useRecords';
 
 const FILTER_OPTIONS = [
-  { type: 'all', label: 'All' },
-  { type: 'today', label: 'Today' },
-  { type: 'overdue', label: 'Overdue' },
+  { value: 'all', label: 'All' },
+  { value: 'today', label: 'Today' },
+  { value: 'overdue', label: 'Overdue' },
 ] as const;
 const SORT_OPTIONS = [
   { value: 'dueDate', label: 'Due date' },
@@ -50,23 +51,18 @@ export function TaskFilterBar({ filter, sort, onChangeFilter, onChangeSort }: Pr
   return (
     <Toolbar>
       <VStack isFlexible>
-        <ChipRow>
-          {FILTER_OPTIONS.map(({ type, label }) => (
-            <Chip
-              key={type}
-              role="radio"
-              label={label}
-              isSelected={filter.type === type}
-              onPress={() => onChangeFilter({ type })}
-            />
-          ))}
+        <ChipRadioGroup
+          options={FILTER_OPTIONS}
+          value={filter.type}
+          onChange={(type) => onChangeFilter({ type })}
+        >
           <Chip
             label={project?.name ?? 'Project'}
             isSelected={projectId !== null}
             hasChevron
             onPress={changeProject}
           />
-        </ChipRow>
+        </ChipRadioGroup>
       </VStack>
       <IconButton icon={ArrowDownUp} size={20} label="Sort tasks" onPress={changeSort} />
     </Toolbar>

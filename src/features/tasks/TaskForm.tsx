@@ -37,6 +37,7 @@ import { createTask, saveTaskWithStatus } from '@/services/planner/tasks';
 
 import { TaskScheduleFields } from './TaskScheduleFields';
 import { TaskTextFields } from './TaskTextFields';
+import { TaskTimerRow } from './TaskTimerRow';
 
 const STATUS_RESULT_LABELS = { open: 'reopened', done: 'done', cancelled: 'cancelled' };
 
@@ -144,6 +145,7 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
             hasChevron
             onPress={changeProject}
           />
+          {task && <TaskTimerRow taskId={task.id} />}
         </RowGroup>
       </FormBody>
     </StackScreen>

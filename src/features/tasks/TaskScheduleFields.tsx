@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import X from 'lucide-react-native/icons/x';
 
+import { ClearableRow } from '@/components/forms/ClearableRow';
 import { FieldError } from '@/components/forms/FieldError';
 import type { ValidatedForm } from '@/components/forms/useValidatedForm';
 import { RepeatRow } from '@/components/planner/RepeatRow';
@@ -11,7 +11,6 @@ import { useTaskSchedulePickers } from '@/components/planner/useTaskSchedulePick
 import { useDurationPicker } from '@/components/sheets/useDurationPicker';
 import { useOptionPicker } from '@/components/sheets/useOptionPicker';
 import { RowGroup } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionHeader';
 import { ALL_DAY_REMINDER_TIME, getAllDaySchedule, type TaskFields } from '@/domain/planner/task';
@@ -64,7 +63,6 @@ export function TaskScheduleFields({ form, storedRepeatRule }: Props) {
     if (offsetMin !== null && dueAt === null) form.setValues(getAllDaySchedule(schedule.startDate));
   }
 
-  const noTimeLabel = dueAt === null ? 'None' : 'All day';
   return (
     <Section title="When">
       <RowGroup>
@@ -75,17 +73,13 @@ export function TaskScheduleFields({ form, storedRepeatRule }: Props) {
           hasChevron
           onPress={schedule.changeDate}
         />
-        <Row
+        <ClearableRow
           icon={Clock}
           title="Time"
-          value={hasTime ? formatTimeRange(dueAt, durationMin) : noTimeLabel}
-          hasChevron={!hasTime}
+          value={hasTime ? formatTimeRange(dueAt, durationMin) : null}
+          emptyLabel={dueAt === null ? 'None' : 'All day'}
           onPress={schedule.changeTime}
-          trailingControl={
-            hasTime ? (
-              <IconButton icon={X} size={18} label="Make all day" onPress={schedule.clearTime} />
-            ) : undefined
-          }
+          onClear={schedule.clearTime}
         />
         {hasTime && (
           <Row

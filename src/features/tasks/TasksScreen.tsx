@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { TaskRow } from '@/components/planner/TaskRow';
 import { useMoveOverdueAction } from '@/components/planner/useMoveOverdueAction';
+import { useTaskList } from '@/components/planner/useTaskList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { GroupedList, type ListSection } from '@/components/ui/GroupedList';
@@ -18,7 +19,6 @@ import { useSelection } from '@/hooks/useSelection';
 import { TaskFilterBar } from './TaskFilterBar';
 import { groupOpenTasks, isDateInGroupTitle, OVERDUE_GROUP } from './taskGroups';
 import { TaskSelectionBar } from './TaskSelectionBar';
-import { useTaskList } from './useTaskList';
 
 const TASK_SORT: DeviceValue<TaskSort> = { key: 'taskSort', defaultValue: 'dueDate' };
 

@@ -7,8 +7,23 @@ import type { TimerStartInput } from '@/domain/planner/timerSession';
 import type { LocalDate } from '@/domain/time/localTime';
 import { CalendarScreen } from '@/features/calendar/CalendarScreen';
 import { CalendarTitle } from '@/features/calendar/CalendarTitle';
+import { DiaryScreen } from '@/features/diary/DiaryScreen';
+import { HabitDetailScreen } from '@/features/habits/HabitDetailScreen';
+import { HabitEditScreen } from '@/features/habits/HabitEditScreen';
+import { HabitsScreen } from '@/features/habits/HabitsScreen';
+import { NoteEditScreen } from '@/features/notes/NoteEditScreen';
+import { NotesScreen } from '@/features/notes/NotesScreen';
+import { ProjectDetailScreen } from '@/features/projects/ProjectDetailScreen';
+import { ProjectEditScreen } from '@/features/projects/ProjectEditScreen';
+import { ProjectsScreen } from '@/features/projects/ProjectsScreen';
+import { ReminderEditScreen } from '@/features/reminders/ReminderEditScreen';
+import { RemindersScreen } from '@/features/reminders/RemindersScreen';
+import { SearchScreen } from '@/features/search/SearchScreen';
 import { TaskEditScreen } from '@/features/tasks/TaskEditScreen';
 import { TasksScreen } from '@/features/tasks/TasksScreen';
+import { TimeLogEditScreen } from '@/features/timers/TimeLogEditScreen';
+import { TimersScreen } from '@/features/timers/TimersScreen';
+import { TodayScreen } from '@/features/today/TodayScreen';
 
 import type { ScreenDefinitions, TopTabDefinition } from '../types';
 
@@ -39,6 +54,7 @@ export type ProductivityRoutes = {
 };
 
 export const PRODUCTIVITY_TABS: TopTabDefinition<keyof ProductivityTabs>[] = [
+  { name: 'Today', label: 'Today', path: 'today', component: TodayScreen },
   {
     name: 'Calendar',
     label: 'Calendar',
@@ -47,8 +63,22 @@ export const PRODUCTIVITY_TABS: TopTabDefinition<keyof ProductivityTabs>[] = [
     HeaderTitle: CalendarTitle,
   },
   { name: 'Tasks', label: 'Tasks', path: 'tasks', component: TasksScreen },
+  { name: 'Projects', label: 'Projects', path: 'projects', component: ProjectsScreen },
+  { name: 'Habits', label: 'Habits', path: 'habits', component: HabitsScreen },
 ];
 
 export const PRODUCTIVITY_SCREENS: ScreenDefinitions<ProductivityRoutes> = {
   TaskEdit: { component: TaskEditScreen, isForm: true },
+  ProjectDetail: { component: ProjectDetailScreen, path: 'projects/:projectId' },
+  ProjectEdit: { component: ProjectEditScreen, isForm: true },
+  HabitDetail: { component: HabitDetailScreen, path: 'habits/:habitId' },
+  HabitEdit: { component: HabitEditScreen, isForm: true },
+  Reminders: { component: RemindersScreen, path: 'reminders' },
+  ReminderEdit: { component: ReminderEditScreen, isForm: true },
+  Notes: { component: NotesScreen, path: 'notes' },
+  NoteEdit: { component: NoteEditScreen },
+  Timers: { component: TimersScreen, path: 'timers' },
+  TimeLogEdit: { component: TimeLogEditScreen, isForm: true },
+  Diary: { component: DiaryScreen, path: 'diary' },
+  Search: { component: SearchScreen, path: 'search' },
 };

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Chip, ChipRow } from './Chip';
+
+type Props<Value> = {
+  options: readonly { value: Value; label: string }[];
+  value: unknown;
+  onChange(value: Value): void;
+  /** Further chips after the options. */
+  children?: ReactNode;
+};
+
+export function ChipRadioGroup<Value>({ options, value, onChange, children }: Props<Value>) {
+  return (
+    <ChipRow>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+      {children}
+    </ChipRow>
+  );
+}
