@@ -1,5 +1,10 @@
 import type { AppApi } from '@/api/createApi';
 
-export function createFakeApi(): AppApi {
-  return { checkHealth: async () => true };
+import { createFakeAuthApi } from './fakeAuthApi';
+import { createFakeSyncApi } from './fakeSyncApi';
+
+export const TEST_CREDENTIALS = { email: 'you@example.com', password: 'correct horse' };
+
+export function createFakeApi() {
+  return { hasServer: true, auth: createFakeAuthApi(), sync: createFakeSyncApi() } satisfies AppApi;
 }

@@ -1,11 +1,19 @@
-import createClient from 'openapi-fetch';
+import createClient, { type ClientOptions } from 'openapi-fetch';
 
+import { createAuthApi, type AuthApi } from './authApi';
 import type { paths } from './schema';
+import { createSyncApi, type SyncApi } from './syncApi';
 
-export type AppApi = { checkHealth(): Promise<boolean> };
+export type AppApi = {
+  /** False in a build without a server address, where nobody can sign in. */
+  hasServer: boolean;
+  auth: AuthApi;
+  sync: SyncApi;
+};
 
-export function createApi({ baseUrl }: { baseUrl: string | null }): AppApi {
-  if (baseUrl === null) return { checkHealth: async () => false };
-  const client = createClient<paths>({ baseUrl });
-  return { checkHealth: async () => (await client.GET('/health')).response.ok };
+type ApiOptions = { baseUrl: string | null } & Pick<ClientOptions, 'fetch'>;
+
+export function createApi({ baseUrl, fetch }: ApiOptions): AppApi {
+  const client = createClient<paths>({ baseUrl: baseUrl ?? undefined, fetch });
+  return { hasServer: baseUrl !== null, auth: createAuthApi(client), sync: createSyncApi(client) };
 }

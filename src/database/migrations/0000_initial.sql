@@ -295,6 +295,12 @@ CREATE TABLE `outbox` (
 	`error` text
 );
 --> statement-breakpoint
+CREATE TABLE `unreadable_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -12,3 +12,12 @@ export const outbox = sqliteTable('outbox', {
   /** The server's reason for rejecting the record. */
   error: text(),
 });
+
+/** Pulled records of an unknown type or shape, kept for an app version that can read them. */
+export const unreadableRecords = sqliteTable('unreadable_records', {
+  id: text().primaryKey(),
+  type: text().notNull(),
+  record: text({ mode: 'json' })
+    .$type<{ id: string; createdAt: string; updatedAt: string }>()
+    .notNull(),
+});

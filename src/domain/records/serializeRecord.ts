@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseInput } from '../errors';
 import { instantSchema } from './fieldSchemas';
 import {
+  isRecordType,
   RECORD_FIELD_SCHEMAS,
   type AnyRecord,
   type RecordOf,
@@ -39,4 +40,19 @@ export function deserializeRecord<Type extends RecordType>(
   const unknownEntries = Object.entries(serialized).filter(([key]) => !(key in knownFields));
   const unknownFields = unknownEntries.length > 0 ? Object.fromEntries(unknownEntries) : null;
   return { ...knownFields, unknownFields } as RecordOf<Type>;
+}
+
+export type TypedRecord = { type: RecordType; record: AnyRecord };
+
+/** Returns null when this app version does not know `type`, or the record fails its schema. */
+export function tryDeserializeRecord(
+  type: string,
+  serialized: Record<string, unknown>,
+): TypedRecord | null {
+  if (!isRecordType(type)) return null;
+  try {
+    return { type, record: deserializeRecord(type, serialized) };
+  } catch {
+    return null;
+  }
 }

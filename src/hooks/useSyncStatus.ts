@@ -1,0 +1,41 @@
+import { useSyncExternalStore } from 'react';
+
+import { getSyncBlocker, getSyncState } from '@/services/sync/syncState';
+import { buildSyncStatus, readStoredSyncStatus, type SyncStatus } from '@/services/sync/syncStatus';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+
+/** Returns the status with the query behind it, for a screen that shows loading and errors. */
+export function useSyncStatusQuery() {
+  const { api, sync } = useServices();
+  const user = useSession();
+  const activity = useSyncExternalStore(sync.subscribe, sync.getActivity);
+  const query = useDatabaseQuery({
+    key: ['syncStatus'],
+    topics: ['device_value', 'outbox', 'conflict'],
+    read: readStoredSyncStatus,
+  });
+  const status =
+    query.data && buildSyncStatus({ ...query.data, hasServer: api.hasServer, user, activity });
+  return { query, status };
+}
+
+/** Returns undefined while it loads. */
+export function useSyncStatus(): SyncStatus | undefined {
+  return useSyncStatusQuery().status;
+}
+
+/**
+ * Returns why sync does not run, null when it does, and undefined while it loads. Unlike
+ * useSyncStatus, it does not re-render its caller on each sync or local change.
+ */
+export function useSyncBlocker() {
+  const userId = useSession()?.userId;
+  return useDatabaseQuery({
+    key: ['syncBlocker', userId],
+    topics: ['device_value'],
+    read: async (db) => getSyncBlocker(await getSyncState(db), userId),
+  }).data;
+}

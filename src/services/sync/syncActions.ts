@@ -1,0 +1,55 @@
+import { enqueueAllRecords, setEntryError } from '@/database/repositories/outboxRepository';
+
+import { getSyncState, updateSyncState } from './syncState';
+import { SignedOutError } from '../account/sessionManager';
+import type { AppServices } from '../appServices';
+import type { Command } from '../executeCommand';
+
+function getUserId({ session }: AppServices): string {
+  const userId = session.getSession()?.userId;
+  if (userId === undefined) throw new SignedOutError();
+  return userId;
+}
+
+async function commitAndSync({ database, sync }: AppServices, command: Command<void>) {
+  await database.runTransaction(command);
+  void sync.syncNow();
+}
+
+export function setSyncEnabled(services: AppServices, isEnabled: boolean): Promise<void> {
+  return commitAndSync(services, (tx) => updateSyncState(tx, { isEnabled }));
+}
+
+export function retryRejectedRecord(services: AppServices, recordId: string): Promise<void> {
+  return commitAndSync(services, (tx) => setEntryError(tx, recordId, null));
+}
+
+/** Makes the signed-in user the owner of this device's records, and sends all of them. */
+export function uploadLocalData(services: AppServices): Promise<void> {
+  return services.sync.runExclusive(() =>
+    commitAndSync(services, async (tx) => {
+      await enqueueAllRecords(tx);
+      await updateSyncState(tx, {
+        isEnabled: true,
+        ownerUserId: getUserId(services),
+        datasetId: null,
+        isDatasetStale: false,
+        cursor: null,
+        lastSyncedAt: null,
+      });
+    }),
+  );
+}
+
+/** Turns sync off and stores the request, which each later sync sends until it is accepted. */
+export function requestAccountDataDeletion(services: AppServices): Promise<void> {
+  return commitAndSync(services, async (tx) => {
+    const userId = getUserId(services);
+    const { ownerUserId } = await getSyncState(tx.db);
+    await updateSyncState(tx, {
+      isEnabled: false,
+      pendingDeletion: { userId, datasetId: null },
+      ...(ownerUserId === userId && { isDatasetStale: true }),
+    });
+  });
+}
