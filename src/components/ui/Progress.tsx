@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar, Circle } from 'react-native-progress';
+import { Bar } from 'react-native-progress';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme, type ColorName } from '@/theme';
 
@@ -31,8 +32,6 @@ function useProgress({ label, fraction, color = 'accent' }: ProgressProps) {
     } as const,
     shapeProps: {
       progress,
-      animated: false,
-      borderWidth: 0,
       color: colors[color === 'amber' ? 'amberBar' : color],
       unfilledColor: colors.raised,
     },
@@ -48,7 +47,14 @@ export function ProgressBar({
   const { accessibilityProps, shapeProps } = useProgress(props);
   return (
     <View {...accessibilityProps}>
-      <Bar {...shapeProps} width={null} height={BAR_HEIGHT} borderRadius={BAR_HEIGHT / 2} />
+      <Bar
+        {...shapeProps}
+        animated={false}
+        borderWidth={0}
+        width={null}
+        height={BAR_HEIGHT}
+        borderRadius={BAR_HEIGHT / 2}
+      />
       {markerFraction !== undefined && (
         <View
           style={[
@@ -65,23 +71,25 @@ type RingProps = ProgressProps & { size: number; thickness?: number; children?: 
 
 export function ProgressRing({ size, thickness = 7, children, ...props }: RingProps) {
   const { accessibilityProps, shapeProps } = useProgress(props);
-  const trackStyle = {
-    borderRadius: size / 2,
-    borderWidth: thickness,
-    borderColor: shapeProps.unfilledColor,
-  };
+  const { progress, color, unfilledColor } = shapeProps;
+  const center = size / 2;
+  const radius = center - thickness / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: center, cy: center, r: radius, strokeWidth: thickness, fill: 'none' };
   return (
     <View {...accessibilityProps} style={{ width: size, height: size }}>
-      <View style={[StyleSheet.absoluteFill, trackStyle]} />
-      {shapeProps.progress > 0 && (
-        <Circle
-          {...shapeProps}
-          unfilledColor={undefined}
-          size={size}
-          thickness={thickness}
-          strokeCap="round"
-        />
-      )}
+      <Svg width={size} height={size}>
+        <Circle {...circleProps} stroke={unfilledColor} />
+        {progress > 0 && (
+          <Circle
+            {...circleProps}
+            stroke={color}
+            strokeLinecap="round"
+            strokeDasharray={[progress * circumference, circumference]}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        )}
+      </Svg>
       <View style={[StyleSheet.absoluteFill, styles.ringContent, { padding: thickness }]}>
         {children}
       </View>

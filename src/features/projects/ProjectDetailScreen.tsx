@@ -89,7 +89,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
             header={<ProjectOverview {...overview} />}
             sections={sections}
             getKey={({ id }) => id}
-            renderItem={(task) => <TaskRow task={task} now={now} />}
+            renderItem={(task) => <TaskRow task={{ ...task, projectName: null }} now={now} />}
             onEndReached={() => taskList.loadNextPage(openTasks.length + closedTasks.length)}
             empty={
               <QueryView query={taskList.query} isInline>

@@ -49,7 +49,7 @@ export function GettingStarted({ hasRecords }: Pick<TodayOverview, 'hasRecords'>
             key={type}
             title={title}
             subtitle={hint}
-            leading={<IconTile {...RECORD_ICONS[type]} size={44} />}
+            leading={<IconTile {...RECORD_ICONS[type]} />}
             hasChevron
             onPress={() => navigate(routeName, {})}
           />
