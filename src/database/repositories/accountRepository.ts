@@ -5,6 +5,7 @@ import { groupBy, sumBy } from '@/domain/collections';
 import type { Account, AccountWithBalance } from '@/domain/finance/account';
 import { calculateMarketValue } from '@/domain/finance/holding';
 
+import { getDeviceValue, type DeviceValue } from '../deviceValues';
 import { listRecords, RecordNotFoundError } from '../readRecords';
 import { isLive } from '../recordTables';
 import { accounts, holdings, transactions } from '../schema/financeTables';
@@ -98,4 +99,16 @@ export async function getAccountBalance(
   const [account] = await selectBalances(db, eq(accounts.id, id));
   if (!account) throw new RecordNotFoundError();
   return account;
+}
+
+export const LAST_ACCOUNT_ID: DeviceValue<string | null> = {
+  key: 'lastAccountId',
+  defaultValue: null,
+};
+
+/** Returns the account last used on this device, or else the first that is not archived. */
+export async function findDefaultAccount(db: DatabaseHandle): Promise<Account | null> {
+  const lastAccountId = await getDeviceValue(db, LAST_ACCOUNT_ID);
+  const activeAccounts = (await listAccounts(db)).filter(({ archived }) => !archived);
+  return activeAccounts.find(({ id }) => id === lastAccountId) ?? activeAccounts[0] ?? null;
 }

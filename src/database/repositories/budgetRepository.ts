@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 
 import { sumBy } from '@/domain/collections';
 import {
@@ -18,6 +18,7 @@ import { getSettings } from './settingsRepository';
 import { listCurrencyTotals, sumTransactions } from './totalsRepository';
 import { isInCategory, isInDateRange } from './transactionConditions';
 import { listRecords } from '../readRecords';
+import { transactions } from '../schema/financeTables';
 import type { DatabaseHandle } from '../types';
 
 export type DailyAllowance = {
@@ -34,6 +35,8 @@ type ProgressOptions = {
   /** -1 selects each budget's window before the one that contains `date`. */
   windowOffset?: number;
   isIncluded?(item: CategoryBudget, tree: CategoryTree): boolean;
+  /** Leaves out a transaction that is being edited. */
+  excludedTransactionId?: string;
 };
 
 /** Omits a budget whose category was deleted without a replacement. */
@@ -52,8 +55,13 @@ async function getProgress(
   tree: CategoryTree,
   item: CategoryBudget,
   range: DateRange,
+  excludedId?: string,
 ): Promise<BudgetProgress> {
-  const condition = and(isInCategory(tree, item.category.id), isInDateRange(range));
+  const condition = and(
+    isInCategory(tree, item.category.id),
+    isInDateRange(range),
+    excludedId === undefined ? undefined : ne(transactions.id, excludedId),
+  );
   return calculateBudgetProgress(item, range, await sumTransactions(db, condition));
 }
 
@@ -61,14 +69,14 @@ async function getProgress(
 export async function listBudgetProgress(
   db: DatabaseHandle,
   date: LocalDate,
-  { windowOffset = 0, isIncluded = () => true }: ProgressOptions = {},
+  { windowOffset = 0, isIncluded = () => true, excludedTransactionId }: ProgressOptions = {},
 ): Promise<BudgetProgress[]> {
   const tree = await getCategoryTree(db);
   const progressList: BudgetProgress[] = [];
   for (const item of await listCategoryBudgets(db, tree)) {
     const range = getBudgetWindow(item.budget, date, windowOffset);
     if (range.to > item.budget.startDate && isIncluded(item, tree)) {
-      progressList.push(await getProgress(db, tree, item, range));
+      progressList.push(await getProgress(db, tree, item, range, excludedTransactionId));
     }
   }
   return progressList;

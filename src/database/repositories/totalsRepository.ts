@@ -58,6 +58,15 @@ export async function sumTransactions(
   return (await selectTotals(db, condition, sql`null`)).map(({ totals }) => totals);
 }
 
+/** Returns one entry per currency and stored `categoryId`, which may name a tombstone. */
+export async function sumByStoredCategory(
+  db: DatabaseHandle,
+  condition: SQL | undefined,
+): Promise<CategoryTotals[]> {
+  const rows = await selectTotals(db, condition, sql<string | null>`${transactions.categoryId}`);
+  return rows.map(({ groupKey, totals }) => ({ ...totals, categoryId: groupKey }));
+}
+
 /** Returns spending and income per currency. */
 export async function listCurrencyTotals(
   db: DatabaseHandle,
@@ -84,10 +93,9 @@ export async function listCategoryTotals(
 ): Promise<CategoryTotals[]> {
   const tree = await getCategoryTree(db);
   const condition = await buildFilterCondition(db, filter);
-  const rows = await selectTotals(db, condition, sql<string | null>`${transactions.categoryId}`);
   const entries = new Map<string, CategoryTotals>();
-  for (const { groupKey, totals } of rows) {
-    const categoryId = resolveCategoryId(tree, groupKey);
+  for (const totals of await sumByStoredCategory(db, condition)) {
+    const categoryId = resolveCategoryId(tree, totals.categoryId);
     const entryKey = `${categoryId}/${totals.currency}`;
     const entry = entries.get(entryKey);
     if (entry) {

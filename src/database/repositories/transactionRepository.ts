@@ -4,9 +4,11 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import { findCategory, type CategoryNode } from '@/domain/finance/categoryTree';
 import type { Transaction } from '@/domain/finance/transaction';
 import type { CashFlow, TransactionFilter } from '@/domain/finance/transactionFilter';
+import { addDays, getDatePart } from '@/domain/time/localTime';
 
 import { getCategoryTree } from './categoryRepository';
 import { getSettings } from './settingsRepository';
+import { listPeriodTotals } from './totalsRepository';
 import { buildFilterCondition, CASH_FLOW } from './transactionConditions';
 import { isLive } from '../recordTables';
 import { accounts, holdings, transactions } from '../schema/financeTables';
@@ -62,4 +64,20 @@ export async function listTransactions(
   limit: number,
 ): Promise<TransactionListItem[]> {
   return selectTransactions(db, await buildFilterCondition(db, filter), limit);
+}
+
+/** `dayTotals` cover whole days, also where `limit` ends the page in the middle of one. */
+export async function getTransactionPage(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+  limit: number,
+) {
+  const items = await listTransactions(db, filter, limit);
+  const [newest, oldest] = [items[0], items.at(-1)];
+  if (!newest || !oldest) return { items, dayTotals: [] };
+  const range = {
+    from: getDatePart(oldest.occurredAt),
+    to: addDays(getDatePart(newest.occurredAt), 1),
+  };
+  return { items, dayTotals: await listPeriodTotals(db, { ...filter, range }, 'day') };
 }

@@ -3,7 +3,7 @@ import { getBudgetAmount } from './budgetWindow';
 import { isWithinCategory, type CategoryNode, type CategoryTree } from './categoryTree';
 import type { TransactionTotals } from './transactionFilter';
 import type { CurrencyAmount } from '../money/currencyAmounts';
-import { countDaysBetween, type DateRange, type LocalDate } from '../time/localTime';
+import { countDaysBetween, isInRange, type DateRange, type LocalDate } from '../time/localTime';
 
 const WARNING_FRACTION = 0.8;
 const PERIODS_BY_LENGTH = budgetFieldsSchema.shape.period.options;
@@ -89,4 +89,10 @@ export function calculateDailyAllowance(
 ): number {
   const availableMinor = Math.max(0, progress.remainingMinor + spentTodayMinor);
   return Math.floor(availableMinor / countDaysBetween(today, progress.window.to));
+}
+
+/** Returns how far `range` has run at the end of `today`, or undefined when today is outside it. */
+export function getElapsedFraction(range: DateRange, today: LocalDate): number | undefined {
+  if (!isInRange(today, range)) return undefined;
+  return (countDaysBetween(range.from, today) + 1) / countDaysBetween(range.from, range.to);
 }

@@ -30,3 +30,8 @@ export const UNCATEGORIZED_LABEL = 'Uncategorised';
 export function normalizeCategoryName(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
+
+export const CATEGORY_KIND_OPTIONS = [
+  { value: 'expense', label: 'Expense' },
+  { value: 'income', label: 'Income' },
+] as const;

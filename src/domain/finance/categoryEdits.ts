@@ -5,7 +5,7 @@ import {
   type CategoryNode,
   type CategoryTree,
 } from './categoryTree';
-import { groupBy, indexById } from '../collections';
+import { getChangedFields, groupBy, indexById } from '../collections';
 import { DomainError } from '../errors';
 import { quoteTitle } from '../text';
 import { EPOCH, type Instant } from '../time/localTime';
@@ -87,7 +87,8 @@ export function listEditedRows(
         ...edit,
       };
       return { before, after };
-    });
+    })
+    .filter(({ before, after }) => Object.keys(getChangedFields(before, after)).length > 0);
 }
 
 /** Returns the tree after `edits`. Throws for a cycle, a fourth level or a duplicate name. */

@@ -51,7 +51,11 @@ function resolveReplacements(storedById: Map<string, Category>): CategoryTree['r
 }
 
 function compareSiblings(first: Category, second: Category): number {
-  return first.sortOrder - second.sortOrder || first.name.localeCompare(second.name);
+  return (
+    first.kind.localeCompare(second.kind) ||
+    first.sortOrder - second.sortOrder ||
+    first.name.localeCompare(second.name)
+  );
 }
 
 /** `categories` must include tombstones. Cycles from concurrent edits are broken, not rejected. */

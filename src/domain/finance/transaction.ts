@@ -32,3 +32,8 @@ export const TRANSACTION_TYPE_LABELS: Record<TransactionType, string> = {
   income: 'Income',
   transfer: 'Transfer',
 };
+
+export const TRANSACTION_TYPE_OPTIONS = transactionTypeSchema.options.map((value) => ({
+  value,
+  label: TRANSACTION_TYPE_LABELS[value],
+}));
