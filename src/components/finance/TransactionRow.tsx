@@ -6,6 +6,7 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import { StyleSheet } from 'react-native';
 
 import type { TransactionListItem } from '@/database/repositories/transactionRepository';
+import { getBalanceChange } from '@/domain/finance/balances';
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { useRunCommand } from '@/hooks/useCommand';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -54,11 +55,11 @@ export function TransactionRow({ transaction, caption, viewedAccountId, selectio
   const isAutomatic = transaction.automationRunId !== null;
   const accountLabel = [accountName, toAccountName].filter(Boolean).join(' → ');
   const details = [isAutomatic ? 'Automatic' : detail !== title && detail, accountLabel];
-  const isIncoming = type === 'income' || transaction.toAccountId === viewedAccountId;
+  const changeMinor = getBalanceChange(transaction, viewedAccountId ?? transaction.accountId);
   const amountText =
     type === 'transfer' && viewedAccountId === undefined
       ? formatAmount(amountMinor, currency)
-      : formatAmount(isIncoming ? amountMinor : -amountMinor, currency, { showsPlusSign: true });
+      : formatAmount(changeMinor, currency, { showsPlusSign: true });
 
   const deleteTransaction = () =>
     runCommand((tx) => deleteTransactions(tx, [id]), { undoMessage: 'Transaction deleted' });

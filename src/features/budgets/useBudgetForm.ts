@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { useEditorForm } from '@/components/forms/useEditorForm';
+import { budgetFieldsSchema, type Budget, type BudgetFields } from '@/domain/finance/budget';
+import { getPeriodStart } from '@/domain/finance/budgetWindow';
+import { formatAmountInput } from '@/domain/money/formatAmount';
+import { parseAmountField } from '@/domain/money/parseAmountField';
+import { useToday } from '@/hooks/useClock';
+import { useExecuteCommand } from '@/hooks/useCommand';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSettings } from '@/hooks/useSettings';
+import { createBudget, updateBudget } from '@/services/finance/budgets';
+import { collectEditorChanges } from '@/services/finance/collectEditorChanges';
+
+type BudgetValues = Omit<BudgetFields, 'amountMinor' | 'amountHistory'> & { amountText: string };
+
+export function useBudgetForm(budget: Budget | null, initialValues: Partial<BudgetFields> = {}) {
+  const execute = useExecuteCommand();
+  const today = useToday();
+  const { locale } = useFormatters();
+  const { defaultCurrency, weekStart } = useSettings();
+  const {
+    categoryId = '',
+    amountMinor,
+    currency = defaultCurrency,
+    period = 'monthly',
+    startDate = getPeriodStart(period, today, weekStart),
+  } = budget ?? initialValues;
+  const amountText = amountMinor ? formatAmountInput(amountMinor, currency, locale) : '';
+
+  return useEditorForm<BudgetValues, BudgetFields>({
+    schema: z.preprocess(
+      (values: BudgetValues, context) => ({
+        ...values,
+        amountMinor: parseAmountField(context, {
+          text: values.amountText,
+          currency: values.currency,
+          locale,
+          field: 'amountMinor',
+        }),
+      }),
+      budgetFieldsSchema,
+    ),
+    defaultValues: { ...budget, categoryId, amountText, currency, period, startDate },
+    onSubmit: (fields) =>
+      execute(
+        async (tx) => {
+          if (!budget) return createBudget(tx, fields);
+          const changes = await collectEditorChanges(tx, 'budget', budget, fields);
+          return updateBudget(tx, budget.id, changes);
+        },
+        { undoMessage: budget ? 'Budget saved' : 'Budget added' },
+      ),
+  });
+}
