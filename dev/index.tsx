@@ -12,7 +12,8 @@ import { seedPreview } from './preview/seedPreview';
 applyBrowserWorkarounds();
 const options = readPreviewOptions();
 const adapters = createPreviewAdapters(options);
-const api = createApi({ baseUrl: options.apiUrl });
+// An empty `?api=` previews a build without a server.
+const api = createApi({ baseUrl: options.apiUrl || null });
 const seeding = seedPreview({ adapters, api }, options.seed);
 
 function SeededApp() {

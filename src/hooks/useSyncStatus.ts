@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { getSyncBlocker, getSyncState } from '@/services/sync/syncState';
@@ -7,7 +8,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
-/** Returns the status with the query behind it, for a screen that shows loading and errors. */
+/** For a screen that shows the loading and error states. */
 export function useSyncStatusQuery() {
   const { api, sync } = useServices();
   const user = useSession();
@@ -17,14 +18,14 @@ export function useSyncStatusQuery() {
     topics: ['device_value', 'outbox', 'conflict'],
     read: readStoredSyncStatus,
   });
-  const status =
+  const data =
     query.data && buildSyncStatus({ ...query.data, hasServer: api.hasServer, user, activity });
-  return { query, status };
+  return { ...query, data } as UseQueryResult<SyncStatus>;
 }
 
 /** Returns undefined while it loads. */
 export function useSyncStatus(): SyncStatus | undefined {
-  return useSyncStatusQuery().status;
+  return useSyncStatusQuery().data;
 }
 
 /**

@@ -34,6 +34,12 @@ export async function createSessionManager(services: CoreServices) {
 
   const getSession = () => store.getState().session;
 
+  function requireSession(): StoredSession {
+    const session = getSession();
+    if (!session) throw new SignedOutError();
+    return session;
+  }
+
   async function setSession(session: StoredSession | null): Promise<void> {
     await adapters.tokenStore.setSession(session);
     store.setState({ session });
@@ -59,8 +65,7 @@ export async function createSessionManager(services: CoreServices) {
   async function sendAuthenticated<Result>(
     sendRequest: (accessToken: string) => Promise<Result>,
   ): Promise<Result> {
-    const session = getSession();
-    if (!session) throw new SignedOutError();
+    const session = requireSession();
     try {
       return await sendRequest(session.accessToken);
     } catch (error) {
@@ -76,7 +81,7 @@ export async function createSessionManager(services: CoreServices) {
     return sendRequest(refreshedSession.accessToken);
   }
 
-  return { getSession, setSession, sendAuthenticated, subscribe: store.subscribe };
+  return { getSession, requireSession, setSession, sendAuthenticated, subscribe: store.subscribe };
 }
 
 export type SessionManager = Awaited<ReturnType<typeof createSessionManager>>;

@@ -1,15 +1,8 @@
 import { enqueueAllRecords, setEntryError } from '@/database/repositories/outboxRepository';
 
 import { getSyncState, updateSyncState } from './syncState';
-import { SignedOutError } from '../account/sessionManager';
 import type { AppServices } from '../appServices';
 import type { Command } from '../executeCommand';
-
-function getUserId({ session }: AppServices): string {
-  const userId = session.getSession()?.userId;
-  if (userId === undefined) throw new SignedOutError();
-  return userId;
-}
 
 async function commitAndSync({ database, sync }: AppServices, command: Command<void>) {
   await database.runTransaction(command);
@@ -31,7 +24,7 @@ export function uploadLocalData(services: AppServices): Promise<void> {
       await enqueueAllRecords(tx);
       await updateSyncState(tx, {
         isEnabled: true,
-        ownerUserId: getUserId(services),
+        ownerUserId: services.session.requireSession().userId,
         datasetId: null,
         isDatasetStale: false,
         cursor: null,
@@ -44,7 +37,7 @@ export function uploadLocalData(services: AppServices): Promise<void> {
 /** Turns sync off and stores the request, which each later sync sends until it is accepted. */
 export function requestAccountDataDeletion(services: AppServices): Promise<void> {
   return commitAndSync(services, async (tx) => {
-    const userId = getUserId(services);
+    const { userId } = services.session.requireSession();
     const { ownerUserId } = await getSyncState(tx.db);
     await updateSyncState(tx, {
       isEnabled: false,

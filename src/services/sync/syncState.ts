@@ -54,3 +54,8 @@ export function getSyncBlocker(state: SyncState, userId: string | undefined): Sy
   if (state.ownerUserId !== userId) return 'other_owner';
   return state.isDatasetStale ? 'stale_dataset' : null;
 }
+
+/** Whether the user must choose to keep, upload or erase the data on this device. */
+export function needsOwnershipDecision(blocker: SyncBlocker | null): boolean {
+  return blocker === 'other_owner' || blocker === 'stale_dataset';
+}

@@ -7,8 +7,8 @@ import type { SyncFailure } from './runSync';
 import type { SyncActivity } from './syncEngine';
 import { getSyncBlocker, getSyncState, type SessionUser, type SyncBlocker } from './syncState';
 
-export type SyncPhase =
-  'no_server' | SyncBlocker | SyncFailure['reason'] | 'syncing' | 'pending' | 'rejected' | 'synced';
+type SyncPhase =
+  SyncBlocker | SyncFailure['reason'] | 'syncing' | 'pending' | 'rejected' | 'synced';
 
 export async function readStoredSyncStatus(db: DatabaseHandle) {
   return {
@@ -25,7 +25,6 @@ type StatusSources = Awaited<ReturnType<typeof readStoredSyncStatus>> & {
 };
 
 const PHASE_SUMMARIES: Record<SyncPhase, string> = {
-  no_server: 'Not available in this version',
   signed_out: 'Not signed in',
   session_expired: 'Sign in again to sync',
   deletion_pending: 'Deletion pending',
@@ -42,29 +41,32 @@ const PHASE_SUMMARIES: Record<SyncPhase, string> = {
   synced: 'Up to date',
 };
 
-function getPhase({ hasServer, user, state, activity, ...counts }: StatusSources): SyncPhase {
-  if (!hasServer) return 'no_server';
-  const blocker = getSyncBlocker(state, user?.userId);
-  if (blocker) return blocker;
+function getUnblockedPhase({ activity, pendingCount, rejectedCount }: StatusSources): SyncPhase {
   if (activity.isSyncing) return 'syncing';
   if (activity.failure) return activity.failure.reason;
-  if (counts.pendingCount > 0) return 'pending';
-  return counts.rejectedCount > 0 ? 'rejected' : 'synced';
+  if (pendingCount > 0) return 'pending';
+  return rejectedCount > 0 ? 'rejected' : 'synced';
+}
+
+function getSummary(phase: SyncPhase, { hasServer, conflictCount }: StatusSources): string {
+  if (!hasServer) return 'Not available in this version';
+  if (phase === 'synced' && conflictCount > 0) {
+    return `${formatCount(conflictCount, 'item needs', 'items need')} a look`;
+  }
+  return PHASE_SUMMARIES[phase];
 }
 
 export function buildSyncStatus(sources: StatusSources) {
-  const { state, activity, pendingCount, rejectedCount, conflictCount } = sources;
-  const phase = getPhase(sources);
+  const { state, user, activity, pendingCount, rejectedCount } = sources;
+  const blocker = getSyncBlocker(state, user?.userId);
+  const phase = blocker ?? getUnblockedPhase(sources);
   return {
     phase,
+    blocker,
     /** One line for a row that opens the Sync screen. */
-    summary:
-      phase === 'synced' && conflictCount > 0
-        ? `${formatCount(conflictCount, 'item needs', 'items need')} a look`
-        : PHASE_SUMMARIES[phase],
+    summary: getSummary(phase, sources),
     isEnabled: state.isEnabled,
     isDeletionPending: state.pendingDeletion !== null,
-    lastEmail: state.lastUser?.email,
     lastSyncedAt: state.lastSyncedAt,
     progress: activity.progress,
     pendingCount,
