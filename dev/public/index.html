@@ -43,6 +43,14 @@
       textarea {
         field-sizing: content;
       }
+      /* Gesture Handler sets `touch-action: none` inline, which would stop a pager from scrolling. */
+      [data-testid='pager'] {
+        touch-action: pan-y !important;
+      }
+      /* A scroll view inside a page would otherwise take horizontal swipes too. */
+      [data-testid='pager'] * {
+        touch-action: pan-y;
+      }
       .system-panel {
         position: fixed;
         z-index: 1;

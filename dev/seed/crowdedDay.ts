@@ -24,5 +24,9 @@ export async function seedCrowdedDay(tx: WriteTransaction): Promise<void> {
     title,
     ...getAllDaySchedule(tx.today),
   }));
-  await insertInBulk(tx, 'task', [...timedTasks, ...allDayTasks]);
+  const longTasks = [
+    { title: LONGEST_TITLE, dueAt: combineDateTime(tx.today, '15:30'), durationMin: 90 },
+    { title: 'Night train', dueAt: combineDateTime(tx.today, '22:30'), durationMin: 540 },
+  ];
+  await insertInBulk(tx, 'task', [...timedTasks, ...allDayTasks, ...longTasks]);
 }

@@ -1,36 +1,57 @@
-import { and, asc, gte, lt, ne } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, gte, isNull, lt } from 'drizzle-orm';
 
-import type { Task } from '@/domain/planner/task';
-import { listOccurrences } from '@/domain/recurrence/occurrences';
-import type { DateRange, LocalDateTime } from '@/domain/time/localTime';
+import type { Transaction } from '@/domain/finance/transaction';
+import type { DateRange, LocalDate, LocalDateTime } from '@/domain/time/localTime';
 
+import { selectRecords } from '../readRecords';
+import { isLive } from '../recordTables';
+import { automationRuns } from '../schema/automationTables';
+import { transactions } from '../schema/financeTables';
 import { tasks } from '../schema/plannerTables';
 import type { DatabaseHandle } from '../types';
-import { listOpenSeries } from './seriesRepository';
-import { listTasks } from './taskRepository';
+import { listTasks, type TaskListItem } from './taskRepository';
 
-export type TaskOccurrence = { task: Task; startAt: LocalDateTime };
+const IS_UNSCHEDULED = and(eq(tasks.status, 'open'), isNull(tasks.dueAt));
 
-/** Returns the stored tasks that start in `range`, then the projected repeats. */
-export async function listTaskOccurrences(
+export function listUnscheduledTasks(db: DatabaseHandle, limit: number): Promise<TaskListItem[]> {
+  const orderBy = [desc(tasks.priority), asc(tasks.createdAt)];
+  return listTasks(db, { where: IS_UNSCHEDULED, orderBy, limit });
+}
+
+export async function countUnscheduledTasks(db: DatabaseHandle): Promise<number> {
+  const [row] = await db
+    .select({ taskCount: count() })
+    .from(tasks)
+    .where(and(isLive(tasks), IS_UNSCHEDULED));
+  return row?.taskCount ?? 0;
+}
+
+export function listFutureTransactions(
   db: DatabaseHandle,
-  range: DateRange,
-): Promise<TaskOccurrence[]> {
-  const storedTasks = await listTasks(db, {
-    where: and(
-      gte(tasks.dueAt, range.from),
-      lt(tasks.dueAt, range.to),
-      ne(tasks.status, 'cancelled'),
-    ),
-    orderBy: [asc(tasks.dueAt)],
-  });
-  const openSeries = await listOpenSeries(db, 'task', range);
-  return [
-    ...storedTasks.flatMap((task) => (task.dueAt ? { task, startAt: task.dueAt } : [])),
-    ...openSeries.flatMap(({ record, series }) =>
-      listOccurrences(series, range)
-        .filter((startAt) => startAt !== series.startAt)
-        .map((startAt) => ({ task: record, startAt })),
-    ),
-  ];
+  { from, to }: DateRange,
+  now: LocalDateTime,
+): Promise<Transaction[]> {
+  const lowerBound = now > from ? now : from;
+  return selectRecords(db, 'transaction', (table) =>
+    and(isLive(table), gt(transactions.occurredAt, lowerBound), lt(transactions.occurredAt, to)),
+  );
+}
+
+/** Returns the dates on or after `from` for which a scheduled automation has a successful run. */
+export async function listSuccessfulRunDates(
+  db: DatabaseHandle,
+  automationId: string,
+  from: LocalDate,
+): Promise<LocalDate[]> {
+  const runs = await db
+    .select({ date: automationRuns.occurrenceKey })
+    .from(automationRuns)
+    .where(
+      and(
+        eq(automationRuns.automationId, automationId),
+        gte(automationRuns.occurrenceKey, from),
+        eq(automationRuns.status, 'success'),
+      ),
+    );
+  return runs.map(({ date }) => date);
 }

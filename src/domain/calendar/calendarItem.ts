@@ -1,6 +1,7 @@
 import type { TransactionFields } from '../finance/transaction';
 import type { Mood } from '../planner/diaryEntry';
 import type { Habit } from '../planner/habit';
+import type { HabitDay } from '../planner/habitSchedule';
 import type { Reminder } from '../planner/reminder';
 import type { Task } from '../planner/task';
 import type { SettingsFields } from '../settings';
@@ -23,7 +24,8 @@ export type CalendarItemType = keyof CalendarFilters;
 type ItemDetails = {
   task: { record: Task; projectName: string | null };
   reminder: { record: Reminder };
-  habit: { habit: Habit; checkCount: number; targetCount: number };
+  /** `streak` is 0 on every date but today. */
+  habit: { habit: Habit; day: HabitDay; streak: number };
   diary: { mood: Mood | null };
   timeLog: { timerSessionId: string; elapsedMin: number };
   project: { projectId: string };

@@ -1,114 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { WeekStrip } from '@/components/dates/WeekStrip';
-import { useTaskActions } from '@/components/planner/useTaskActions';
-import { BadgeButton } from '@/components/ui/Badge';
 import { Fab } from '@/components/ui/Fab';
 import { QueryView } from '@/components/ui/QueryView';
-import { HStack, VStack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import {
-  listTaskOccurrences,
-  type TaskOccurrence,
-} from '@/database/repositories/calendarRepository';
-import { groupBy, listIndexes } from '@/domain/collections';
+import { VStack } from '@/components/ui/Stack';
+import { getQueryRange, type CalendarView } from '@/domain/calendar/calendarPages';
 import { getAllDaySchedule } from '@/domain/planner/task';
-import {
-  fromMinuteOfDay,
-  getDatePart,
-  getTimePart,
-  getWeekRange,
-  toMinuteOfDay,
-} from '@/domain/time/localTime';
-import { useListBottomPadding } from '@/hooks/useBottomInset';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useClock';
 import { useSettings } from '@/hooks/useSettings';
-import { createStyles, RADIUS, SPACING } from '@/theme';
 
-import { useSelectedDate } from './calendarStore';
+import { AgendaView } from './agenda/AgendaView';
+import { useCalendarStore, useCalendarView, useDateSelection } from './calendarStore';
+import { CalendarToolbar } from './CalendarToolbar';
+import { TimeGridView } from './grid/TimeGridView';
+import { MonthView } from './month/MonthView';
+import { TodayButton } from './TodayButton';
+import { useCalendarItems } from './useCalendarItems';
 
-const GUTTER_WIDTH = 60;
-
-/** The grid has one point of height per minute. */
-function DayView({ occurrences }: { occurrences: TaskOccurrence[] }) {
-  const styles = useStyles();
-  const paddingBottom = useListBottomPadding();
-  const { formatTime } = useFormatters();
-  const { openTask } = useTaskActions();
-  const byIsAllDay = groupBy(occurrences, ({ task }) => task.isAllDay);
+function GridViewLoader({ view, width }: { view: Exclude<CalendarView, 'agenda'>; width: number }) {
+  const { selectedDate } = useDateSelection(view);
+  const query = useCalendarItems(getQueryRange(view, selectedDate, useSettings().weekStart));
   return (
-    <>
-      <HStack isWrapping>
-        {byIsAllDay.get(true)?.map(({ task, startAt }) => (
-          <BadgeButton
-            key={task.id}
-            label={task.title}
-            color="indigo"
-            onPress={() => openTask(task, getDatePart(startAt))}
-          />
-        ))}
-      </HStack>
-      <ScrollView contentOffset={{ x: 0, y: 8 * 60 }} contentContainerStyle={{ paddingBottom }}>
-        {listIndexes(24).map((hour) => (
-          <Text key={hour} variant="footnote" color="textSecondary" style={styles.hour}>
-            {formatTime(fromMinuteOfDay(hour * 60))}
-          </Text>
-        ))}
-        {byIsAllDay.get(false)?.map(({ task, startAt }) => (
-          <Touchable
-            key={task.id}
-            onPress={() => openTask(task, getDatePart(startAt))}
-            style={[
-              styles.block,
-              { top: toMinuteOfDay(getTimePart(startAt)), height: task.durationMin },
-            ]}
-          >
-            <Text variant="label">{task.title}</Text>
-          </Touchable>
-        ))}
-      </ScrollView>
-    </>
+    <QueryView query={query}>
+      {() =>
+        view === 'month' ? <MonthView width={width} /> : <TimeGridView view={view} width={width} />
+      }
+    </QueryView>
   );
 }
 
 export function CalendarScreen() {
   const navigation = useNavigation();
-  const [selectedDate, selectDate] = useSelectedDate();
-  const range = getWeekRange(selectedDate, useSettings().weekStart);
-  const query = useDatabaseQuery({
-    key: ['taskOccurrences', range],
-    topics: ['task'],
-    read: async (db) =>
-      groupBy(await listTaskOccurrences(db, range), ({ startAt }) => getDatePart(startAt)),
-  });
-  const initialValues = getAllDaySchedule(selectedDate);
+  const today = useToday();
+  const view = useCalendarView();
+  const { selectedDate, isTodayOnPage, jumpToDate } = useDateSelection(view);
+  const jumpCount = useCalendarStore((state) => state.jumpCount);
+  const selectView = useCalendarStore((state) => state.selectView);
+  const defaultView = useSettings().defaultViews.calendar;
+  useEffect(() => selectView(null), [defaultView, selectView]);
+
+  const windowWidth = useWindowDimensions().width;
+  const [layoutWidth, setLayoutWidth] = useState(0);
+  const width = layoutWidth || windowWidth;
+  const isTodayVisible = view === 'agenda' ? selectedDate === today : isTodayOnPage;
+  const addTask = () =>
+    navigation.navigate('TaskEdit', { initialValues: getAllDaySchedule(selectedDate) });
 
   return (
-    <VStack gap="sm" isFlexible style={{ paddingTop: SPACING.md }}>
-      <WeekStrip
-        selectedDate={selectedDate}
-        onSelect={selectDate}
-        getDotColors={(date) => (query.data?.has(date) ? ['indigo'] : [])}
-      />
-      <QueryView query={query}>
-        {(occurrencesByDate) => <DayView occurrences={occurrencesByDate.get(selectedDate) ?? []} />}
-      </QueryView>
-      <Fab label="New task" onPress={() => navigation.navigate('TaskEdit', { initialValues })} />
+    <VStack isFlexible onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}>
+      <CalendarToolbar />
+      {view === 'agenda' ? (
+        <AgendaView key={jumpCount} width={width} />
+      ) : (
+        <GridViewLoader key={view} view={view} width={width} />
+      )}
+      {!isTodayVisible && (
+        <TodayButton isTodayEarlier={today < selectedDate} onPress={() => jumpToDate(today)} />
+      )}
+      <Fab label="New task" onPress={addTask} />
     </VStack>
   );
 }
-
-const useStyles = createStyles(({ colors, getTint }) => ({
-  hour: { height: 60, padding: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
-  block: {
-    position: 'absolute',
-    left: GUTTER_WIDTH,
-    right: SPACING.md,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.small,
-    backgroundColor: getTint('indigo'),
-  },
-}));

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useWindowDimensions } from 'react-native';
 
 import { useDatePicker } from '@/components/sheets/useDatePicker';
 import { Icon } from '@/components/ui/Icon';
@@ -8,22 +9,40 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/domain/time/formatTime';
 import { SIZES } from '@/theme';
 
-import { useSelectedDate } from './calendarStore';
+import { useCalendarView, useDateSelection } from './calendarStore';
+
+const MIN_WIDTH_FOR_FULL_MONTH = 360;
 
 export function CalendarTitle() {
   const pickDate = useDatePicker();
-  const [selectedDate, selectDate] = useSelectedDate();
+  const view = useCalendarView();
+  const { selectedDate, pageIndex, getPageDate, jumpToDate } = useDateSelection(view);
   const title = formatDate(selectedDate, 'MMMM YYYY');
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH;
+  const pageName = view === 'agenda' ? 'month' : view;
 
-  async function jumpToDate() {
+  async function chooseDate() {
     const date = await pickDate({ title: 'Go to date', value: selectedDate });
-    if (date) selectDate(date);
+    if (date) jumpToDate(date);
   }
 
   return (
-    <Touchable aria-label={`${title}, go to date`} onPress={jumpToDate}>
+    <Touchable
+      aria-label={`${title}, go to date`}
+      onPress={chooseDate}
+      accessibilityActions={[
+        { name: 'next', label: `Next ${pageName}` },
+        { name: 'previous', label: `Previous ${pageName}` },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        jumpToDate(getPageDate(pageIndex + (nativeEvent.actionName === 'next' ? 1 : -1)))
+      }
+    >
       <HStack gap="sm" style={{ minHeight: SIZES.touchTarget }}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" numberOfLines={1}>
+          {isNarrow ? formatDate(selectedDate, 'MMM YYYY') : title}
+        </Text>
         <Icon icon={ChevronDown} size={16} />
       </HStack>
     </Touchable>

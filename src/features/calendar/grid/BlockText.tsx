@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { CalendarItem } from '@/domain/calendar/calendarItem';
+import { useFormatters } from '@/hooks/useFormatters';
+import { TYPOGRAPHY } from '@/theme';
+
+import { getItemColor, GRID_FONT_SCALE, isItemStruckThrough } from '../items/itemAppearance';
+import { formatItemLabel, formatItemTime, joinDetails } from '../items/itemText';
+import { wrapWords } from '../items/wrapWords';
+
+/** Below this width an ellipsis would replace most of a word, so lines are clipped instead. */
+const MIN_ELLIPSIS_WIDTH = 44;
+const CHARACTER_WIDTH = 5.6;
+const MAX_TITLE_LINE_COUNT = 3;
+
+type Props = { item: CalendarItem; height: number };
+
+/** Wraps the title itself, because native text breaks inside a word in so narrow a column. */
+export function CompactBlockText({ item, height, width }: Props & { width: number }) {
+  const lines = wrapWords(formatItemLabel(item, useFormatters()), width / CHARACTER_WIDTH);
+  const lineCount = Math.max(1, Math.floor(height / TYPOGRAPHY.micro.lineHeight));
+  return lines.slice(0, lineCount).map((line, lineIndex) => (
+    <Text
+      key={lineIndex}
+      variant="micro"
+      color={getItemColor(item)}
+      numberOfLines={1}
+      isStruckThrough={item.isDone}
+      maxFontSizeMultiplier={GRID_FONT_SCALE}
+      style={width < MIN_ELLIPSIS_WIDTH && styles.clippedLine}
+    >
+      {line}
+    </Text>
+  ));
+}
+
+export function BlockText({ item, height }: Props) {
+  const formatters = useFormatters();
+  const titleLineCount = Math.floor(
+    (height - TYPOGRAPHY.footnote.lineHeight) / TYPOGRAPHY.label.lineHeight,
+  );
+  return (
+    <>
+      <Text
+        variant="label"
+        numberOfLines={Math.min(Math.max(titleLineCount, 1), MAX_TITLE_LINE_COUNT)}
+        isStruckThrough={isItemStruckThrough(item)}
+        maxFontSizeMultiplier={GRID_FONT_SCALE}
+        style={styles.title}
+      >
+        {formatItemLabel(item, formatters)}
+      </Text>
+      {titleLineCount > 0 && (
+        <Text
+          variant="footnote"
+          color={getItemColor(item)}
+          numberOfLines={1}
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+        >
+          {joinDetails([
+            formatItemTime(item, formatters),
+            item.type === 'task' && item.projectName,
+          ])}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  clippedLine: { minWidth: 2 * MIN_ELLIPSIS_WIDTH },
+  // Leaves room for the ItemMarker.
+  title: { marginLeft: 19 },
+});

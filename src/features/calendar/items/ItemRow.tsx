@@ -1,0 +1,108 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet } from 'react-native';
+
+import { TaskCheckbox } from '@/components/planner/TaskCheckbox';
+import { BadgeButton } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { HStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { CalendarItem } from '@/domain/calendar/calendarItem';
+import { isItemMovable } from '@/domain/calendar/itemSchedule';
+import { getTimePart, type LocalDate } from '@/domain/time/localTime';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SIZES, SPACING } from '@/theme';
+
+import { isItemStruckThrough } from './itemAppearance';
+import { ItemMarker } from './ItemMarker';
+import {
+  formatItemAmount,
+  formatItemDetails,
+  formatItemTime,
+  getItemRepeatLabel,
+} from './itemText';
+import type { ItemActions } from './useItemActions';
+import { useDragSourceStyle } from '../drag/dragState';
+
+type Props = { item: CalendarItem; date: LocalDate; actions: ItemActions };
+
+function renderTrailingControl(item: CalendarItem, actions: ItemActions) {
+  if (isItemMovable(item)) {
+    return (
+      <IconButton
+        icon={EllipsisVertical}
+        size={16}
+        label={`Actions for ${item.title}`}
+        onPress={() => actions.showItemMenu(item)}
+      />
+    );
+  }
+  if (item.type !== 'habit' || item.isDone || !actions.canToggleItem(item)) return undefined;
+  return (
+    <BadgeButton
+      label="Check in"
+      accessibilityLabel={`Check in ${item.title}`}
+      color="green"
+      onPress={() => actions.toggleItem(item)}
+    />
+  );
+}
+
+export function ItemRow({ item, date, actions }: Props) {
+  const formatters = useFormatters();
+  const dragSourceStyle = useDragSourceStyle(item);
+  const isContinued = item.startAt < date;
+  const startTime = formatters.formatTime(isContinued ? '00:00' : getTimePart(item.startAt));
+  const details = isContinued ? formatItemTime(item, formatters) : formatItemDetails(item);
+  const timeStyle = [styles.time, !formatters.uses24HourClock && styles.twelveHourTime];
+
+  return (
+    <Row
+      {...actions.getPressProps(item)}
+      style={dragSourceStyle}
+      title={item.title}
+      titleColor={item.isDone ? 'textSecondary' : 'text'}
+      isStruckThrough={isItemStruckThrough(item)}
+      subtitle={
+        details !== '' && (
+          <HStack gap="xs">
+            {getItemRepeatLabel(item) !== null && <Icon icon={Repeat} size={12} />}
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
+              {details}
+            </Text>
+          </HStack>
+        )
+      }
+      leadingControl={
+        <HStack>
+          <Text variant="caption" weight="medium" color="textSecondary" isTabular style={timeStyle}>
+            {item.isAllDay ? 'All day' : startTime}
+          </Text>
+          {item.type === 'task' ? (
+            <TaskCheckbox task={item.record} onPress={() => actions.toggleItem(item)} />
+          ) : (
+            <ItemMarker item={item} actions={actions} size={22} style={styles.marker} />
+          )}
+        </HStack>
+      }
+      trailing={
+        item.type === 'transaction' && (
+          <Text variant="tab" weight="semibold" align="right" isTabular style={styles.amount}>
+            {formatItemAmount(item, formatters, 'always')}
+          </Text>
+        )
+      }
+      trailingControl={renderTrailingControl(item, actions)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 44, marginLeft: SPACING.md },
+  twelveHourTime: { minWidth: 62 },
+  marker: { width: SIZES.touchTarget, height: SIZES.touchTarget },
+  details: { flexShrink: 1 },
+  amount: { flexShrink: 0, maxWidth: '55%' },
+});

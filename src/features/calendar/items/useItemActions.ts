@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useContext } from 'react';
+
+import { useHabitActions } from '@/components/planner/useHabitActions';
+import { useReminderActions } from '@/components/planner/useReminderActions';
+import { useTaskActions } from '@/components/planner/useTaskActions';
+import { useActionMenu, type MenuAction } from '@/components/sheets/useActionMenu';
+import type { TouchableProps } from '@/components/ui/Touchable';
+import type { CalendarItem } from '@/domain/calendar/calendarItem';
+import { isItemMovable, type MovableItem } from '@/domain/calendar/itemSchedule';
+import { getDatePart } from '@/domain/time/localTime';
+import { useToday } from '@/hooks/useClock';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { describeItem } from './itemText';
+import { useItemEdits } from './useItemEdits';
+import { DragSurfaceContext } from '../drag/dragState';
+
+const LONG_PRESS_DELAY_MS = 300;
+
+type PressProps = Omit<TouchableProps, 'children' | 'onPress'> & { onPress(): void };
+
+/** Call it once per list or page. `onNavigate` runs before an item's screen opens. */
+export function useItemActions(onNavigate?: () => void) {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const formatters = useFormatters();
+  const dragSurface = useContext(DragSurfaceContext);
+  const showMenu = useActionMenu();
+  const { openTask, toggleTask } = useTaskActions();
+  const { openReminder, toggleReminder } = useReminderActions();
+  const { openHabit, checkIn } = useHabitActions();
+  const { requestMove, requestDelete } = useItemEdits();
+
+  function openItem(item: CalendarItem): void {
+    const date = getDatePart(item.startAt);
+    onNavigate?.();
+    switch (item.type) {
+      case 'task':
+        return openTask(item.record, date);
+      case 'reminder':
+        return openReminder(item.record, item.startAt);
+      case 'habit':
+        return openHabit(item.habit.id);
+      case 'diary':
+        return navigate('Diary', { date });
+      case 'timeLog':
+        return navigate('TimeLogEdit', { timerSessionId: item.timerSessionId });
+      case 'project':
+        return navigate('ProjectDetail', { projectId: item.projectId });
+      case 'transaction':
+        return 'automationId' in item.source
+          ? navigate('AutomationEdit', item.source)
+          : navigate('TransactionEdit', item.source);
+    }
+  }
+
+  function toggleItem(item: CalendarItem): void {
+    if (item.type === 'task') void toggleTask(item.record, getDatePart(item.startAt));
+    if (item.type === 'reminder') void toggleReminder(item.record, item.startAt);
+    if (item.type === 'habit') void checkIn(item.habit, item.day);
+  }
+
+  function canToggleItem(item: CalendarItem): boolean {
+    return item.type === 'habit' ? item.day.date <= today : 'record' in item;
+  }
+
+  function listMenuActions(item: MovableItem): MenuAction[] {
+    return [
+      { label: 'Move to…', icon: CalendarClock, onPress: () => requestMove(item) },
+      { label: 'Mark as done', icon: Check, onPress: () => toggleItem(item) },
+      { label: 'Edit', icon: Pencil, onPress: () => openItem(item) },
+      { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => requestDelete(item) },
+    ];
+  }
+
+  const showItemMenu = (item: MovableItem) => showMenu(item.title, listMenuActions(item));
+
+  /** A long press starts a drag inside a DragSurface, and shows the menu elsewhere. */
+  function getLongPressProps(item: CalendarItem, startMin: number | null = null) {
+    if (!isItemMovable(item)) return {};
+    return {
+      delayLongPress: LONG_PRESS_DELAY_MS,
+      onLongPress: () =>
+        dragSurface ? dragSurface.startDrag({ item, mode: 'move', startMin }) : showItemMenu(item),
+    };
+  }
+
+  function getPressProps(item: CalendarItem, startMin: number | null = null): PressProps {
+    const menuActions = isItemMovable(item) ? listMenuActions(item) : [];
+    return {
+      'aria-label': describeItem(item, formatters),
+      onPress: () => openItem(item),
+      ...getLongPressProps(item, startMin),
+      accessibilityActions: menuActions.map(({ label }) => ({ name: label, label })),
+      onAccessibilityAction: ({ nativeEvent }) =>
+        menuActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+    };
+  }
+
+  return { openItem, toggleItem, canToggleItem, showItemMenu, getLongPressProps, getPressProps };
+}
+
+export type ItemActions = ReturnType<typeof useItemActions>;
