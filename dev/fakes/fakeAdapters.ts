@@ -9,10 +9,10 @@ import type {
   PickedFile,
   PlatformAdapters,
   StoredSession,
+  TimePicker,
 } from '@/platform/types';
 
 import { createFakeNotifier } from './fakeNotifier';
-import { FakeTimeControl } from './FakeTimeControl';
 
 /** A Wednesday. */
 const DEFAULT_NOW = '2027-03-17T10:20';
@@ -85,7 +85,8 @@ export function createFakeAdapters(sqlExecutor: SqlExecutor) {
     haptics: { playSelection() {}, playImpact() {}, playSuccess() {} },
     clipboard: { async copyText() {} },
     appLifecycle: createEmitter<AppStatus>(),
-    timePicker: { type: 'control', Control: FakeTimeControl },
+    // A dialog needs no React Native import, so these adapters also load in plain Node.
+    timePicker: { type: 'dialog', pickTime: async () => undefined } as TimePicker,
     notifier: createFakeNotifier(),
     tokenStore: createFakeTokenStore(),
     deviceAuthenticator: {

@@ -9,6 +9,7 @@ import { createPreviewNotifier } from './previewNotifier';
 import type { PreviewOptions } from './previewOptions';
 import { showSystemPanel } from './systemPanel';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
+import { FakeTimeControl } from '../fakes/FakeTimeControl';
 
 const tokenStore: TokenStore = {
   getSession: async () => JSON.parse(localStorage.getItem('session') ?? 'null'),
@@ -48,6 +49,7 @@ export function createPreviewAdapters(options: PreviewOptions): PlatformAdapters
       getPreferences: () => ({ ...localization.getPreferences(), uses24HourClock: !hour12 }),
     },
     clipboard,
+    timePicker: { type: 'control', Control: FakeTimeControl },
     notifier: createPreviewNotifier(options.areNotificationsDenied, () =>
       appLifecycle.emit('active'),
     ),

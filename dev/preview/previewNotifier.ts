@@ -26,7 +26,13 @@ export function createPreviewNotifier(isDenied: boolean, onSettingsClosed: () =>
       showSystemPanel({ label: 'Notification', title, body, buttons });
     },
   });
-  setInterval(() => notifier.deliverDueNotifications(new Date()), DELIVERY_INTERVAL_MS);
+  setInterval(() => {
+    notifier.deliverDueNotifications(new Date());
+    // End-to-end tests wait on this attribute before they advance the clock.
+    document.body.dataset.pendingNotificationCount = String(
+      notifier.listPendingNotifications().length,
+    );
+  }, DELIVERY_INTERVAL_MS);
 
   function grantPermission() {
     notifier.setPermission('granted');

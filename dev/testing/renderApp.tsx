@@ -4,12 +4,14 @@ import { App } from '@/App';
 import { completeWelcome } from '@/services/firstLaunch';
 
 import { createTestContext, type TestContext } from './testContext';
+import { FakeTimeControl } from '../fakes/FakeTimeControl';
 
 type Name = string | RegExp;
 type Role = Parameters<typeof screen.findByRole>[0];
 
 /** Renders the whole app, which starts on the welcome screen unless that has been completed. */
 export async function launchApp({ adapters, api }: TestContext): Promise<void> {
+  adapters.timePicker = { type: 'control', Control: FakeTimeControl };
   render(<App adapters={adapters} api={api} />);
   await screen.findAllByRole('button');
 }

@@ -47,6 +47,20 @@ export async function openApp(
   await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
+function setPageHidden(page: Page, isHidden: boolean) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'hidden', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, isHidden);
+}
+
+/** Sends the app to the background, and brings it back at the instant `now`. */
+export async function resumeAppAt(page: Page, now: string) {
+  await setPageHidden(page, true);
+  await page.clock.setSystemTime(now);
+  await setPageHidden(page, false);
+}
+
 export function getButton(page: Page, name: Name) {
   return page.getByRole('button', { name, exact: true });
 }

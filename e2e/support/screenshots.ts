@@ -15,7 +15,11 @@ async function waitUntilStable(page: Page) {
   await page.evaluate(async (frameCount) => {
     let stableFrameCount = 0;
     const observer = new MutationObserver(() => (stableFrameCount = 0));
-    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    observer.observe(document.getElementById('root'), {
+      attributes: true,
+      childList: true,
+      subtree: true,
+    });
     for (let index = 0; stableFrameCount < frameCount && index < 10 * frameCount; index += 1) {
       await new Promise(requestAnimationFrame);
       stableFrameCount += 1;

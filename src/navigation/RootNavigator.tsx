@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType } from 'react';
 
+import { SyncPrompts } from '@/components/account/SyncPrompts';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { VStack } from '@/components/ui/Stack';
@@ -70,6 +71,7 @@ export function RootNavigator({ hasCompletedWelcome }: { hasCompletedWelcome: bo
       <SheetHost />
       <SnackbarHost />
       {isReady && <NotificationResponder />}
+      <SyncPrompts />
     </NavigationContainer>
   );
 }

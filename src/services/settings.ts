@@ -1,4 +1,5 @@
 import { findStoredRecord } from '@/database/readRecords';
+import { getSettings } from '@/database/repositories/settingsRepository';
 import type { WriteTransaction } from '@/database/types';
 import { importRecords } from '@/database/write/storeRecords';
 import { buildRecord, insertGeneratedRecord, updateRecord } from '@/database/write/writeRecords';
@@ -28,4 +29,11 @@ export async function updateSettings(
   changes: Partial<SettingsFields>,
 ): Promise<void> {
   await updateRecord(tx, 'settings', SETTINGS_ID, changes);
+}
+
+/** Merges with the stored group, so that two changes in quick succession both apply. */
+export async function updateSettingsGroup<
+  Key extends 'notify' | 'defaultViews' | 'calendarFilters',
+>(tx: WriteTransaction, key: Key, changes: Partial<SettingsFields[Key]>): Promise<void> {
+  await updateSettings(tx, { [key]: { ...(await getSettings(tx.db))[key], ...changes } });
 }

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListBottomPadding } from '@/hooks/useBottomInset';
+import { useSyncRefreshControl } from '@/hooks/useSyncRefreshControl';
 import { SPACING, useTheme } from '@/theme';
 
 import { Header } from './Header';
@@ -46,6 +47,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
   const paddingBottom = useListBottomPadding();
   return (
     <ScrollView
+      refreshControl={useSyncRefreshControl()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

@@ -7,7 +7,9 @@ import { RowGroup } from '@/components/ui/Card';
 import { ScrollContent, StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { VIEWS_BY_MODULE } from '@/domain/settings';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useRunCommand } from '@/hooks/useCommand';
+import { useSettings } from '@/hooks/useSettings';
+import { updateSettingsGroup } from '@/services/settings';
 
 import { OptionSettingRow } from './OptionSettingRow';
 
@@ -29,7 +31,7 @@ const VIEW_LABELS: Record<string, string> = {
 
 export function DefaultViewsScreen() {
   const { defaultViews } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const runCommand = useRunCommand();
   return (
     <StackScreen title="Default views">
       <ScrollContent>
@@ -46,7 +48,7 @@ export function DefaultViewsScreen() {
               }))}
               value={defaultViews[key]}
               onChange={(view) =>
-                updateSettings({ defaultViews: { ...defaultViews, [key]: view } })
+                runCommand((tx) => updateSettingsGroup(tx, 'defaultViews', { [key]: view }))
               }
             />
           ))}

@@ -11,8 +11,10 @@ import { Row } from '@/components/ui/Row';
 import { ScrollContent, StackScreen } from '@/components/ui/Screen';
 import { Switch } from '@/components/ui/Switch';
 import { NOTIFICATION_CHANNELS } from '@/domain/notifications/notification';
+import { useRunCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useServices';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/useSettings';
+import { updateSettingsGroup } from '@/services/settings';
 
 const CHANNEL_ROWS = [
   { channel: 'reminders', recordType: 'reminder', hint: 'At the time you set' },
@@ -24,7 +26,7 @@ const CHANNEL_ROWS = [
 
 export function NotificationSettingsScreen() {
   const { notify } = useSettings();
-  const updateSettings = useUpdateSettings();
+  const runCommand = useRunCommand();
   const { openExactAlarmSettings } = useAdapters().notifier;
   return (
     <StackScreen title="Notifications">
@@ -42,7 +44,7 @@ export function NotificationSettingsScreen() {
                   label={NOTIFICATION_CHANNELS[channel].name}
                   value={notify[channel]}
                   onChange={(isEnabled) =>
-                    updateSettings({ notify: { ...notify, [channel]: isEnabled } })
+                    runCommand((tx) => updateSettingsGroup(tx, 'notify', { [channel]: isEnabled }))
                   }
                 />
               }

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Workflow from 'lucide-react-native/icons/workflow';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useRunCommand } from '@/hooks/useCommand';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
+import { useSession } from '@/hooks/useSession';
 import { completeWelcome } from '@/services/firstLaunch';
 import { SPACING } from '@/theme';
 
@@ -42,6 +44,13 @@ export function WelcomeScreen() {
   const { navigate } = useNavigation();
   const runCommand = useRunCommand();
   const isCompact = useIsCompactWindow();
+  const isFocused = useIsFocused();
+  const isSignedIn = useSession() !== null;
+  // Waiting for the focus lets the sign-in screens close themselves first.
+  useEffect(() => {
+    if (isSignedIn && isFocused) void runCommand(completeWelcome);
+  }, [isSignedIn, isFocused, runCommand]);
+
   return (
     <VStack isFlexible style={{ paddingTop: useSafeAreaInsets().top }}>
       <ScrollView contentContainerStyle={styles.content}>
