@@ -7,29 +7,20 @@ function isDecided(day: HabitDay, today: LocalDate): boolean {
   return day.isScheduled && (day.date < today || (day.date === today && day.isDone));
 }
 
-/** `missedDate` is the latest missed day, or null when the habit has never been missed. */
-export function findCurrentStreak(
-  habit: HabitFields,
-  checks: readonly DayCount[],
-  today: LocalDate,
-): { dayCount: number; missedDate: LocalDate | null } {
-  const readDay = createHabitDayReader(habit, checks);
-  let dayCount = 0;
-  for (let date = today; date >= habit.startDate; date = addDays(date, -1)) {
-    const day = readDay(date);
-    if (!isDecided(day, today)) continue;
-    if (!day.isDone) return { dayCount, missedDate: date };
-    dayCount += 1;
-  }
-  return { dayCount, missedDate: null };
-}
-
 export function calculateStreak(
   habit: HabitFields,
   checks: readonly DayCount[],
   today: LocalDate,
 ): number {
-  return findCurrentStreak(habit, checks, today).dayCount;
+  const readDay = createHabitDayReader(habit, checks);
+  let streak = 0;
+  for (let date = today; date >= habit.startDate; date = addDays(date, -1)) {
+    const day = readDay(date);
+    if (!isDecided(day, today)) continue;
+    if (!day.isDone) break;
+    streak += 1;
+  }
+  return streak;
 }
 
 /** `days` must be consecutive and in ascending order. */

@@ -41,7 +41,12 @@ function getCheckInLabel({ count, target, isDone }: HabitDay): string {
 }
 
 function HabitDetailContent({ detail, onEdit }: { detail: HabitDetail; onEdit(): void }) {
-  const { habit, day, gridDays, streak, bestStreak, completionRate, checkInCount } = detail;
+  const { habit, day, gridDays, streak, completionRate } = detail;
+  const { data: totals } = useDatabaseQuery({
+    key: ['habitLifetimeTotals', habit.id, day.date],
+    topics: ['habit', 'habit_check'],
+    read: (db) => getHabitLifetimeTotals(db, habit.id, day.date),
+  });
   const runCommand = useRunCommand();
   const { formatTime } = useFormatters();
   const { checkIn, editHabitDay } = useHabitActions();
@@ -61,12 +66,12 @@ function HabitDetailContent({ detail, onEdit }: { detail: HabitDetail; onEdit():
           </Text>
         </VStack>
         <HStack gap="sm">
-          <StatTile value={String(bestStreak)} label="Best streak" />
+          <StatTile value={String(totals?.bestStreak ?? '–')} label="Best streak" />
           <StatTile
             value={completionRate === null ? '–' : `${Math.round(completionRate * 100)}%`}
             label={`Last ${HABIT_GRID_WEEK_COUNT} weeks`}
           />
-          <StatTile value={String(checkInCount)} label="Check-ins" />
+          <StatTile value={String(totals?.checkInCount ?? '–')} label="Check-ins" />
         </HStack>
         <HabitGrid
           days={gridDays}

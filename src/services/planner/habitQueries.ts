@@ -8,7 +8,6 @@ import {
   calculateBestStreak,
   calculateCompletionRate,
   calculateStreak,
-  findCurrentStreak,
 } from '@/domain/planner/streak';
 import {
   addDays,
@@ -19,23 +18,24 @@ import {
 } from '@/domain/time/localTime';
 
 export const HABIT_GRID_WEEK_COUNT = 12;
-const INITIAL_STREAK_WINDOW_DAYS = 64;
+const INITIAL_STREAK_WINDOW_DAYS = 16;
 
 type CalendarContext = { today: LocalDate; weekStart: WeekStart };
 
 export type HabitSummary = { habit: Habit; streak: number; day: HabitDay; weekDays: HabitDay[] };
 
-/** Reads back in growing windows, so the cost follows the streak's length, not the habit's age. */
+/** Widens its window until the streak stops growing, so the habit's age does not add to the cost. */
 export async function readStreak(
   db: DatabaseHandle,
   habit: Habit,
   today: LocalDate,
 ): Promise<number> {
+  let previousStreak = 0;
   for (let windowDays = INITIAL_STREAK_WINDOW_DAYS; ; windowDays *= 4) {
     const range = { from: addDays(today, -windowDays), to: addDays(today, 1) };
-    const checks = await listHabitDayCounts(db, range, habit.id);
-    const { dayCount, missedDate } = findCurrentStreak(habit, checks, today);
-    if (missedDate === null || missedDate >= range.from) return dayCount;
+    const streak = calculateStreak(habit, await listHabitDayCounts(db, range, habit.id), today);
+    if (streak === previousStreak) return streak;
+    previousStreak = streak;
   }
 }
 
@@ -61,20 +61,35 @@ export async function getHabitDetail(
   { today, weekStart }: CalendarContext,
 ) {
   const habit = await getRecord(db, 'habit', habitId);
-  const lifetime = { from: habit.startDate, to: addDays(today, 1) };
-  const checks = await listHabitDayCounts(db, lifetime, habitId);
-  const readDay = createHabitDayReader(habit, checks);
   const { to } = getWeekRange(today, weekStart);
-  const gridDays = listDates({ from: addDays(to, -7 * HABIT_GRID_WEEK_COUNT), to }).map(readDay);
+  const gridRange = { from: addDays(to, -7 * HABIT_GRID_WEEK_COUNT), to };
+  const readDay = createHabitDayReader(habit, await listHabitDayCounts(db, gridRange, habitId));
+  const gridDays = listDates(gridRange).map(readDay);
   return {
     habit,
     day: readDay(today),
     gridDays,
-    streak: calculateStreak(habit, checks, today),
-    bestStreak: calculateBestStreak(listDates(lifetime).map(readDay), today),
+    streak: await readStreak(db, habit, today),
     completionRate: calculateCompletionRate(gridDays, today),
-    checkInCount: sumBy(checks, ({ count }) => count),
   };
 }
 
 export type HabitDetail = Awaited<ReturnType<typeof getHabitDetail>>;
+
+/** Reads the habit's whole history, so a screen loads it after getHabitDetail. */
+export async function getHabitLifetimeTotals(
+  db: DatabaseHandle,
+  habitId: string,
+  today: LocalDate,
+) {
+  const habit = await getRecord(db, 'habit', habitId);
+  const lifetime = { from: habit.startDate, to: addDays(today, 1) };
+  const checks = await listHabitDayCounts(db, lifetime, habitId);
+  return {
+    bestStreak: calculateBestStreak(
+      listDates(lifetime).map(createHabitDayReader(habit, checks)),
+      today,
+    ),
+    checkInCount: sumBy(checks, ({ count }) => count),
+  };
+}
