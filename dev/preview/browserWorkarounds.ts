@@ -8,10 +8,14 @@ function defineFocusedInputAccessor(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 }
 
+function isDragging(): boolean {
+  return document.querySelector(DRAG_PREVIEW_SELECTOR) !== null;
+}
+
 /** On a phone an active gesture stops the scroll view. A browser scrolls unless this is prevented. */
 function preventScrollDuringDrag(): void {
   function preventDefaultDuringDrag(event: Event) {
-    if (event.cancelable && document.querySelector(DRAG_PREVIEW_SELECTOR)) event.preventDefault();
+    if (event.cancelable && isDragging()) event.preventDefault();
   }
   // Touch events stay with their first target, and stop bubbling once paging has unmounted it.
   document.addEventListener(
@@ -20,6 +24,24 @@ function preventScrollDuringDrag(): void {
       target?.addEventListener('touchmove', preventDefaultDuringDrag, { passive: false }),
     { passive: false },
   );
+}
+
+/** A browser clicks at the end of a long press, which would dismiss the menu that it opened. */
+function preventClickAfterDrag(): void {
+  let wasDragging = false;
+  document.addEventListener('pointerup', () => (wasDragging = isDragging()), { capture: true });
+  document.addEventListener('touchend', (event) => {
+    if (wasDragging && event.cancelable) event.preventDefault();
+  });
+}
+
+/** A browser scrolls a view with `overflow: hidden` to reveal an element. A phone only clips it. */
+function preventScrollOfClippedViews(): void {
+  function resetScroll({ target }: Event) {
+    if (!(target instanceof HTMLDivElement) || target.scrollLeft === 0) return;
+    if (getComputedStyle(target).overflowX === 'hidden') target.scrollLeft = 0;
+  }
+  document.addEventListener('scroll', resetScroll, { capture: true });
 }
 
 /** On a phone aria-hidden also removes a page from the focus order. A browser needs `inert`. */
@@ -39,5 +61,7 @@ function makeHiddenPagesInert(): void {
 export function applyBrowserWorkarounds(): void {
   defineFocusedInputAccessor();
   preventScrollDuringDrag();
+  preventClickAfterDrag();
+  preventScrollOfClippedViews();
   makeHiddenPagesInert();
 }

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, gte, isNull, lt } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, isNull, lt } from 'drizzle-orm';
 
 import type { Transaction } from '@/domain/finance/transaction';
 import type { DateRange, LocalDate, LocalDateTime } from '@/domain/time/localTime';
@@ -11,19 +11,12 @@ import { tasks } from '../schema/plannerTables';
 import type { DatabaseHandle } from '../types';
 import { listTasks, type TaskListItem } from './taskRepository';
 
-const IS_UNSCHEDULED = and(eq(tasks.status, 'open'), isNull(tasks.dueAt));
-
 export function listUnscheduledTasks(db: DatabaseHandle, limit: number): Promise<TaskListItem[]> {
-  const orderBy = [desc(tasks.priority), asc(tasks.createdAt)];
-  return listTasks(db, { where: IS_UNSCHEDULED, orderBy, limit });
-}
-
-export async function countUnscheduledTasks(db: DatabaseHandle): Promise<number> {
-  const [row] = await db
-    .select({ taskCount: count() })
-    .from(tasks)
-    .where(and(isLive(tasks), IS_UNSCHEDULED));
-  return row?.taskCount ?? 0;
+  return listTasks(db, {
+    where: and(eq(tasks.status, 'open'), isNull(tasks.dueAt)),
+    orderBy: [desc(tasks.priority), asc(tasks.createdAt)],
+    limit,
+  });
 }
 
 export function listFutureTransactions(

@@ -25,6 +25,19 @@ describe('listOccurrences', () => {
     );
   });
 
+  it.each(['BYMONTH=2', 'BYMONTH=6', 'BYMONTH=11', 'BYMONTH=2;COUNT=2'])(
+    'equals plain rrule for a yearly rule with %s that starts on another date',
+    (parts) => {
+      const series = {
+        startAt: '2025-06-20T08:00',
+        repeatRule: `FREQ=YEARLY;INTERVAL=2;BYMONTHDAY=10;${parts}`,
+      };
+      const range = { from: '2025-01-01', to: '2033-01-01' };
+
+      expect(listOccurrences(series, range)).toEqual(expandWithPlainRrule(series, range));
+    },
+  );
+
   it('omits excluded dates, which still consume COUNT', () => {
     const series = {
       startAt: '2027-03-01T08:00',

@@ -11,6 +11,7 @@ import {
   decodeFromUtc,
   encodeAsUtc,
   getDatePart,
+  getMonth,
   getMonthStart,
   getTimePart,
   type DateRange,
@@ -25,23 +26,33 @@ export type Series = {
 };
 
 /**
- * Returns the latest start, a whole number of periods after `startDate`, that produces the same
- * occurrences from `fromDate` on. This makes the cost independent of the age of the series.
+ * Returns a start near `fromDate` that produces the same occurrences from that date on, which makes
+ * the cost independent of the age of the series. COUNT depends on the start, so it is not advanced.
  */
 function advanceStartDate(
-  { frequency, interval, count }: Recurrence,
+  { frequency, interval, month, count }: Recurrence,
   startDate: LocalDate,
   fromDate: LocalDate,
 ): LocalDate {
-  if (count !== null || fromDate <= startDate) return startDate;
+  const targetDate = count === null && fromDate > startDate ? fromDate : startDate;
   if (frequency === 'daily' || frequency === 'weekly') {
     const periodDays = frequency === 'weekly' ? interval * 7 : interval;
-    return addDays(fromDate, -(countDaysBetween(startDate, fromDate) % periodDays));
+    return addDays(targetDate, -(countDaysBetween(startDate, targetDate) % periodDays));
   }
+  // The offsets count months from `startDate` to a month that has an occurrence.
   const periodMonths = frequency === 'yearly' ? interval * 12 : interval;
-  const periodCount = Math.floor(countMonthsBetween(startDate, fromDate) / periodMonths);
-  if (periodCount === 0) return startDate;
-  return addMonths(getMonthStart(startDate), periodCount * periodMonths);
+  const firstOffset = frequency === 'yearly' ? month - getMonth(startDate) : 0;
+  const periodCount = Math.ceil(
+    (countMonthsBetween(startDate, targetDate) - firstOffset) / periodMonths,
+  );
+  const offset = firstOffset + periodCount * periodMonths;
+  return offset === 0 ? startDate : addMonths(getMonthStart(startDate), offset);
+}
+
+/** rrule tests every day of a period. From the month of a yearly rule, this one is equivalent. */
+function convertYearlyToMonthly(recurrence: Recurrence): Recurrence {
+  if (recurrence.frequency !== 'yearly') return recurrence;
+  return { ...recurrence, frequency: 'monthly', interval: recurrence.interval * 12 };
 }
 
 function expandSeries(
@@ -51,9 +62,10 @@ function expandSeries(
   const startDate = getDatePart(startAt);
   const recurrence = parseRepeatRule(repeatRule, startDate);
   const expansionStart = advanceStartDate(recurrence, startDate, from);
+  if (to !== undefined && expansionStart >= to) return [];
   const rule = new RRule(
     {
-      ...RRule.parseString(formatRepeatRule(recurrence)),
+      ...RRule.parseString(formatRepeatRule(convertYearlyToMonthly(recurrence))),
       dtstart: encodeAsUtc(combineDateTime(expansionStart, getTimePart(startAt))),
     },
     true,

@@ -6,11 +6,10 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { HStack, VStack } from '@/components/ui/Stack';
-import { formatCount } from '@/domain/text';
 import { useLocalNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSettings } from '@/hooks/useSettings';
-import { countTrayItems } from '@/services/calendar/trayItems';
+import { listTrayItems } from '@/services/calendar/trayItems';
 import { useShowSheet } from '@/stores/sheetStore';
 import { SPACING } from '@/theme';
 
@@ -33,14 +32,15 @@ function TrayButton() {
   const { data: taskCount = 0 } = useDatabaseQuery({
     key: ['trayItemCount', now],
     topics: ['task'],
-    read: (db) => countTrayItems(db, now),
+    read: async (db) => (await listTrayItems(db, now, MAX_SHOWN_COUNT + 1)).length,
     keepsPreviousData: true,
   });
+  const countLabel = taskCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(taskCount);
   return (
     <Chip
       icon={Inbox}
-      label={taskCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(taskCount)}
-      accessibilityLabel={`${isTrayOpen ? 'Hide' : 'Show'} ${formatCount(taskCount, 'task')} to plan`}
+      label={countLabel}
+      accessibilityLabel={`${isTrayOpen ? 'Hide' : 'Show'} ${countLabel} ${taskCount === 1 ? 'task' : 'tasks'} to plan`}
       isSelected={isTrayOpen}
       onPress={toggleTray}
     />

@@ -10,11 +10,13 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePageLimit } from '@/hooks/usePageLimit';
 import { listTrayItems } from '@/services/calendar/trayItems';
-import { createStyles, RADIUS, SIZES, SPACING } from '@/theme';
+import { createStyles, RADIUS, SPACING } from '@/theme';
 
 import { useCalendarStore } from './calendarStore';
 import { useDragSourceStyle } from './drag/dragState';
 import { useItemActions, type ItemActions } from './items/useItemActions';
+
+const CARD_HEIGHT = 48;
 
 function TrayCard({ item, actions }: { item: CalendarItem<'task'>; actions: ItemActions }) {
   const styles = useStyles();
@@ -67,7 +69,7 @@ export function TaskTray({ hint }: { hint: string }) {
         renderItem={({ item }) => <TrayCard item={item} actions={actions} />}
         onEndReached={() => loadNextPage(items?.length ?? 0)}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.cards}
+        contentContainerStyle={[styles.cards, items === undefined && styles.loadingCards]}
       />
       <Text variant="footnote" color="textSecondary" align="center">
         {items?.length === 0 ? 'Nothing is overdue or waiting for a date.' : hint}
@@ -85,9 +87,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  loadingCards: { height: CARD_HEIGHT },
   card: {
     maxWidth: 180,
-    minHeight: SIZES.touchTarget,
+    minHeight: CARD_HEIGHT,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,

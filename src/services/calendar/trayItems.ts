@@ -1,14 +1,9 @@
-import {
-  countUnscheduledTasks,
-  listUnscheduledTasks,
-} from '@/database/repositories/calendarRepository';
-import { countOpenTasks, listOpenTasks } from '@/database/repositories/taskRepository';
+import { listUnscheduledTasks } from '@/database/repositories/calendarRepository';
+import { listOpenTasks } from '@/database/repositories/taskRepository';
 import type { DatabaseHandle } from '@/database/types';
 import type { CalendarItem } from '@/domain/calendar/calendarItem';
 import { createTaskItem } from '@/domain/calendar/itemSchedule';
 import type { LocalDateTime } from '@/domain/time/localTime';
-
-const OVERDUE_FILTER = { type: 'overdue' } as const;
 
 /** Returns the overdue tasks, oldest first, then the unscheduled ones. */
 export async function listTrayItems(
@@ -17,7 +12,7 @@ export async function listTrayItems(
   limit: number,
 ): Promise<CalendarItem<'task'>[]> {
   const overdueTasks = await listOpenTasks(db, {
-    filter: OVERDUE_FILTER,
+    filter: { type: 'overdue' },
     sort: 'dueDate',
     now,
     limit,
@@ -27,9 +22,4 @@ export async function listTrayItems(
     ...createTaskItem(task, task.dueAt ?? now, task.projectName),
     key: task.id,
   }));
-}
-
-export async function countTrayItems(db: DatabaseHandle, now: LocalDateTime): Promise<number> {
-  const overdueCount = await countOpenTasks(db, { filter: OVERDUE_FILTER, now });
-  return overdueCount + (await countUnscheduledTasks(db));
 }

@@ -10,9 +10,12 @@ import {
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 
+import { useIsDragging } from './dragState';
+
 /** The position of a scroll view that is a direct child of a DragSurface, for use in worklets. */
 export function useScrollViewport(initialScrollY = 0) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const isDragging = useIsDragging();
   const scrollY = useSharedValue(initialScrollY);
   const contentHeight = useSharedValue(0);
   const [{ y: top, height }, setFrame] = useState({ y: 0, height: 0 });
@@ -32,6 +35,7 @@ export function useScrollViewport(initialScrollY = 0) {
     scrollViewProps: {
       ref: scrollRef,
       onScroll,
+      scrollEnabled: !isDragging,
       scrollEventThrottle: 16,
       showsVerticalScrollIndicator: false,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setFrame(nativeEvent.layout),

@@ -1,13 +1,22 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { DURATION_MS } from '@/theme';
 
 import { GRID_TOP_PADDING } from './gridGeometry';
 import { useCalendarStore, ZOOM_LEVELS } from '../calendarStore';
 import type { ScrollViewport } from '../drag/useScrollViewport';
 
 const { min: MIN_ZOOM, max: MAX_ZOOM } = ZOOM_LEVELS;
+const ZOOM_ANIMATION = { duration: DURATION_MS.long };
 
 /** A pinch animates `hourHeight`, and stores the zoom when it ends. */
 export function useGridZoom(baseHourHeight: number, { scrollY, scrollToY }: ScrollViewport) {
@@ -17,25 +26,40 @@ export function useGridZoom(baseHourHeight: number, { scrollY, scrollToY }: Scro
   const animatedZoom = useSharedValue(zoom);
   const hourHeight = useDerivedValue(() => baseHourHeight * animatedZoom.get());
 
-  /** Keeps the time at `focalY` in the same position. */
-  function applyZoom(nextZoom: number, focalY: number) {
+  // The time that keeps its position while the zoom changes.
+  const focus = useSharedValue({ y: 0, hour: 0 });
+
+  function setFocus(y: number) {
     'worklet';
-    const scale = nextZoom / animatedZoom.get();
-    if (scale === 1) return;
-    animatedZoom.set(nextZoom);
-    const focalOffset = focalY - GRID_TOP_PADDING;
-    scrollToY((scrollY.get() + focalOffset) * scale - focalOffset);
+    focus.set({ y, hour: (scrollY.get() + y - GRID_TOP_PADDING) / hourHeight.get() });
   }
 
-  const applyStoredZoom = useEffectEvent(() => scheduleOnUI(applyZoom, zoom, GRID_TOP_PADDING));
+  useAnimatedReaction(
+    () => hourHeight.get(),
+    (height, previousHeight) => {
+      if (previousHeight === null || height === previousHeight) return;
+      scrollToY(GRID_TOP_PADDING + focus.get().hour * height - focus.get().y);
+    },
+  );
+
+  const applyStoredZoom = useEffectEvent(() =>
+    scheduleOnUI(() => {
+      'worklet';
+      if (zoom === animatedZoom.get()) return;
+      setFocus(GRID_TOP_PADDING);
+      animatedZoom.set(withTiming(zoom, ZOOM_ANIMATION));
+    }),
+  );
   useEffect(() => applyStoredZoom(), [zoom]);
 
   const pinchGesture = Gesture.Pinch()
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches === 2) scheduleOnRN(setIsPinching, true);
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      setFocus((first.y + second.y) / 2);
+      scheduleOnRN(setIsPinching, true);
     })
-    .onChange(({ scaleChange, focalY }) => {
-      applyZoom(clamp(animatedZoom.get() * scaleChange, MIN_ZOOM, MAX_ZOOM), focalY);
+    .onChange(({ scaleChange }) => {
+      animatedZoom.set(clamp(animatedZoom.get() * scaleChange, MIN_ZOOM, MAX_ZOOM));
     })
     .onEnd(() => scheduleOnRN(setZoom, animatedZoom.get()))
     .onFinalize(() => scheduleOnRN(setIsPinching, false));

@@ -79,7 +79,10 @@ export function useTimeGrid(view: GridView, width: number) {
     restingHourHeight,
     pinchGesture,
     setAllDayHeight,
-    scrollViewProps: { ...scrollViewProps, scrollEnabled: !isPinching },
+    scrollViewProps: {
+      ...scrollViewProps,
+      scrollEnabled: scrollViewProps.scrollEnabled && !isPinching,
+    },
   };
 }
 

@@ -6,7 +6,7 @@ import { RADIUS, useTheme, type ColorName } from '@/theme';
 import { GRID_FONT_SCALE } from './itemAppearance';
 import { wrapWords } from './wrapWords';
 
-const MAX_LABEL_LENGTH = 9;
+const MAX_LABEL_LENGTH = 8;
 
 type Props = { label: string; color: ColorName; height: number; isStruckThrough?: boolean };
 
