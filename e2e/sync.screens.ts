@@ -24,6 +24,7 @@ test('conflict, offline and pending deletion', async ({ page, context }) => {
   await captureStatus(page, 'Other version', 'sync-conflict');
   await tapButton(page, 'Restore');
   await tapButton(page, 'Undo');
+  await expect(getVisibleText(page, 'Needs a look')).toBeVisible();
   await captureStatus(page, /^2 changes are saved/, 'sync-offline');
 
   await page.getByRole('switch', { name: 'Sync' }).tap();

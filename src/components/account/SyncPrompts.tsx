@@ -15,7 +15,7 @@ const PROMPTS: Partial<Record<SyncBlocker, Prompt>> = {
   stale_dataset: PAUSED_PROMPT,
 };
 
-/** Tells the user, on any screen and at each launch, when sync has stopped until they act. */
+/** Tells the user, on any other screen and at each launch, when sync has stopped until they act. */
 export function SyncPrompts() {
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
@@ -23,7 +23,8 @@ export function SyncPrompts() {
 
   useEffect(() => {
     const prompt = blocker && PROMPTS[blocker];
-    if (!prompt) return;
+    const routeName = navigation.getState()?.routes.at(-1)?.name;
+    if (!prompt || routeName === 'Sync' || routeName === 'SignIn') return;
     const { message, label, route } = prompt;
     showSnackbar({ message, action: { label, onPress: () => navigation.navigate(route) } });
   }, [blocker, navigation, showSnackbar]);

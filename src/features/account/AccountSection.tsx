@@ -43,7 +43,7 @@ export function AccountSection({ email, status }: { email: string; status: SyncS
   return (
     <Section title="Account">
       <RowGroup>
-        <Row icon={LogOut} title="Sign out" value={email} onPress={confirmSignOut} />
+        <Row icon={LogOut} title="Sign out" subtitle={email} onPress={confirmSignOut} />
         <Row
           icon={CloudOff}
           title="Delete account data"

@@ -66,7 +66,9 @@ export function AuthLayout({
           <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
         </VStack>
         <HStack gap="xs" justify="center" isWrapping>
-          <Text color="textSecondary">{footerLink.prompt}</Text>
+          <Text variant="rowTitle" weight="regular" color="textSecondary">
+            {footerLink.prompt}
+          </Text>
           <TextButton variant="rowTitle" label={footerLink.label} onPress={footerLink.onPress} />
         </HStack>
       </VStack>

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 
 import { RECORD_ICONS } from '@/components/records/recordIcons';
-import { BadgeButton } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePageLimit } from '@/hooks/usePageLimit';
 import { useRunAction } from '@/hooks/useRunAction';
 import { retryRejectedRecord } from '@/services/sync/syncActions';
 import { listSyncIssues } from '@/services/sync/syncIssues';
+import { SPACING } from '@/theme';
 
 /** Rejected records and conflicts. It renders nothing when there are none. */
 export function SyncIssues() {
@@ -38,9 +41,14 @@ export function SyncIssues() {
             key={`rejection/${recordId}`}
             leading={<IconTile icon={X} color="red" />}
             title={title}
-            subtitle={reason}
+            subtitle={
+              <Text variant="caption" color="textSecondary">
+                {reason}
+              </Text>
+            }
+            style={styles.rejection}
             trailingControl={
-              <BadgeButton
+              <TextButton
                 label="Retry"
                 accessibilityLabel={`Retry ${title}`}
                 onPress={() => runAction(retryRejectedRecord, recordId)}
@@ -65,3 +73,5 @@ export function SyncIssues() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ rejection: { paddingRight: SPACING.sm } });

@@ -10,12 +10,13 @@ import { Row } from '@/components/ui/Row';
 import { ScrollContent, StackScreen } from '@/components/ui/Screen';
 import { Switch } from '@/components/ui/Switch';
 import { toLocalDateTime } from '@/domain/time/localTime';
+import { useRunCommand } from '@/hooks/useCommand';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useSyncStatusQuery } from '@/hooks/useSyncStatus';
-import { setSyncEnabled } from '@/services/sync/syncActions';
+import { dismissSessionExpiry, setSyncEnabled } from '@/services/sync/syncActions';
 import { needsOwnershipDecision } from '@/services/sync/syncState';
 import type { SyncStatus } from '@/services/sync/syncStatus';
 
@@ -51,12 +52,28 @@ function SyncControls({ status: { phase, isEnabled, lastSyncedAt } }: { status: 
   );
 }
 
-function SyncContent({ status }: { status: SyncStatus }) {
+function SignedOutControls({ status }: { status: SyncStatus }) {
   const navigation = useNavigation();
+  const runCommand = useRunCommand();
+  return (
+    <>
+      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      {status.phase === 'session_expired' && (
+        <Button
+          label="Stay signed out"
+          variant="secondary"
+          onPress={() => runCommand(dismissSessionExpiry)}
+        />
+      )}
+    </>
+  );
+}
+
+function SyncContent({ status }: { status: SyncStatus }) {
   const user = useSession();
 
   function renderControls() {
-    if (!user) return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
+    if (!user) return <SignedOutControls status={status} />;
     if (needsOwnershipDecision(status.blocker)) return <OwnershipChoices email={user.email} />;
     return <SyncControls status={status} />;
   }

@@ -16,6 +16,7 @@ import { ProgressBar } from '@/components/ui/Progress';
 import { VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/text';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { SyncStatus } from '@/services/sync/syncStatus';
 import { SPACING, type ColorName } from '@/theme';
 
@@ -23,14 +24,18 @@ const ICON_TILE_SIZE = 60;
 
 type Appearance = { icon: IconComponent; color: ColorName; title: string; message: string };
 
-function describeProgress(progress: SyncStatus['progress']): string {
+function describeProgress(progress: SyncStatus['progress'], locale: string): string {
   if (!progress) return 'You can keep using Tessera.';
+  const count = progress.recordCount.toLocaleString(locale);
   return progress.direction === 'push'
-    ? `Sent ${progress.recordCount} of ${progress.totalCount} changes`
-    : `Received ${progress.recordCount} items so far`;
+    ? `Sent ${count} of ${progress.totalCount.toLocaleString(locale)} changes`
+    : `Received ${count} items so far`;
 }
 
-function getAppearance({ phase, pendingCount, rejectedCount, progress }: SyncStatus): Appearance {
+function getAppearance(
+  { phase, pendingCount, rejectedCount, progress }: SyncStatus,
+  locale: string,
+): Appearance {
   const describeSaved = (count: number) =>
     `${count > 0 ? formatCount(count, 'change is', 'changes are') : 'Changes are'} saved on this phone`;
   const describeQueue = (condition: string) =>
@@ -47,7 +52,7 @@ function getAppearance({ phase, pendingCount, rejectedCount, progress }: SyncSta
       icon: RefreshCw,
       color: 'accent',
       title: 'Syncing…',
-      message: describeProgress(progress),
+      message: describeProgress(progress, locale),
     },
     pending: {
       icon: CloudUpload,
@@ -129,7 +134,7 @@ function getAppearance({ phase, pendingCount, rejectedCount, progress }: SyncSta
 }
 
 export function SyncStatusCard({ status }: { status: SyncStatus }) {
-  const { icon, color, title, message } = getAppearance(status);
+  const { icon, color, title, message } = getAppearance(status, useFormatters().locale);
   const { phase, progress } = status;
   return (
     <Card style={styles.card}>

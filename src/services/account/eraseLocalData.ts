@@ -1,10 +1,14 @@
-import type { ChangeTopic, SqlExecutor } from '@/database/types';
+import { getDeviceValue, setDeviceValue } from '@/database/deviceValues';
+import type { ChangeTopic, SqlExecutor, WriteTransaction } from '@/database/types';
 import { RECORD_TYPES, type RecordType } from '@/domain/records/recordTypes';
 
 import { signOut } from './accountActions';
+import { IS_LOCK_ENABLED } from '../appLock';
 import type { AppServices } from '../appServices';
+import type { Command } from '../executeCommand';
+import { completeWelcome } from '../firstLaunch';
 import { ensureSettings } from '../settings';
-import { updateSyncState, type SyncState } from '../sync/syncState';
+import { updateSyncState } from '../sync/syncState';
 
 // A Record, so that the compiler reports a topic that is missing here.
 const DEVICE_TOPICS: Record<Exclude<ChangeTopic, RecordType>, true> = {
@@ -24,30 +28,32 @@ async function emptyAllTables(executor: SqlExecutor): Promise<void> {
   for (const [tableName] of rows) await executor.execute(`delete from "${tableName}"`);
 }
 
-/** Waits for a running sync. It writes no tombstones, so the server's data is not affected. */
-async function resetDatabase(
-  { adapters, database, sync }: AppServices,
-  syncState?: Partial<SyncState>,
-) {
-  await sync.runExclusive(() =>
-    database.runTransaction(async (tx) => {
-      await emptyAllTables(tx.executor);
-      await ensureSettings(tx, adapters.localization.getPreferences());
-      if (syncState) await updateSyncState(tx, syncState);
-      for (const topic of ALL_TOPICS) tx.changedTopics.add(topic);
-    }),
-  );
+/** Writes no tombstones, so the server's data is not affected. */
+async function resetDatabase(tx: WriteTransaction, { adapters }: AppServices): Promise<void> {
+  await emptyAllTables(tx.executor);
+  await ensureSettings(tx, adapters.localization.getPreferences());
+  for (const topic of ALL_TOPICS) tx.changedTopics.add(topic);
+}
+
+async function commitAfterSync({ database, sync }: AppServices, command: Command<void>) {
+  await sync.runExclusive(() => database.runTransaction(command));
 }
 
 /** Signs out and returns the device to a fresh install. */
 export async function eraseLocalData(services: AppServices): Promise<void> {
   await signOut(services);
-  await resetDatabase(services);
+  await commitAfterSync(services, (tx) => resetDatabase(tx, services));
 }
 
-/** Erases the device's data, stays signed in, and downloads the user's records. */
+/** Erases the device's data and downloads the user's. The session and the app lock stay. */
 export async function replaceLocalData(services: AppServices): Promise<void> {
   const { userId, email } = services.session.requireSession();
-  await resetDatabase(services, { lastUser: { userId, email }, ownerUserId: userId });
+  await commitAfterSync(services, async (tx) => {
+    const isLockEnabled = await getDeviceValue(tx.db, IS_LOCK_ENABLED);
+    await resetDatabase(tx, services);
+    await setDeviceValue(tx, IS_LOCK_ENABLED, isLockEnabled);
+    await completeWelcome(tx);
+    await updateSyncState(tx, { lastUser: { userId, email }, ownerUserId: userId });
+  });
   void services.sync.syncNow();
 }

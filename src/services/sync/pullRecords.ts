@@ -13,7 +13,7 @@ export async function pullRecords(run: SyncRun): Promise<string> {
     );
     await run.database.runTransaction(async (tx) => {
       await storePulledRecords(tx, records);
-      await updateSyncState(tx, { cursor, datasetId, ...(!hasMore && { lastSyncedAt: tx.now }) });
+      await updateSyncState(tx, { cursor, datasetId });
     });
     if (!hasMore) return datasetId;
     recordCount += records.length;

@@ -34,6 +34,7 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
   try {
     await pushChanges(run, datasetId ?? (await pullRecords(run)));
     await pullRecords(run);
+    await run.database.runTransaction((tx) => updateSyncState(tx, { lastSyncedAt: tx.now }));
   } catch (error) {
     if (!hasErrorCode(error, 'stale_dataset')) throw error;
     await run.database.runTransaction((tx) => updateSyncState(tx, { isDatasetStale: true }));

@@ -1,4 +1,5 @@
 import { enqueueAllRecords, setEntryError } from '@/database/repositories/outboxRepository';
+import type { WriteTransaction } from '@/database/types';
 
 import { getSyncState, updateSyncState } from './syncState';
 import type { AppServices } from '../appServices';
@@ -11,6 +12,11 @@ async function commitAndSync({ database, sync }: AppServices, command: Command<v
 
 export function setSyncEnabled(services: AppServices, isEnabled: boolean): Promise<void> {
   return commitAndSync(services, (tx) => updateSyncState(tx, { isEnabled }));
+}
+
+/** Ends the sign-in prompts that follow an expired session. */
+export function dismissSessionExpiry(tx: WriteTransaction): Promise<void> {
+  return updateSyncState(tx, { isSessionExpired: false });
 }
 
 export function retryRejectedRecord(services: AppServices, recordId: string): Promise<void> {
