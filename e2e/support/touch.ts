@@ -19,12 +19,12 @@ export async function startTouch(page: Page, start: Point) {
   let position = start;
 
   return {
-    async moveTo(target: Point) {
+    async moveTo(target: Point, stepCount = MOVE_STEP_COUNT) {
       const origin = position;
-      for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+      for (let step = 1; step <= stepCount; step += 1) {
         position = {
-          x: origin.x + ((target.x - origin.x) * step) / MOVE_STEP_COUNT,
-          y: origin.y + ((target.y - origin.y) * step) / MOVE_STEP_COUNT,
+          x: origin.x + ((target.x - origin.x) * step) / stepCount,
+          y: origin.y + ((target.y - origin.y) * step) / stepCount,
         };
         await session.send('Input.dispatchTouchEvent', {
           type: 'touchMove',
@@ -43,4 +43,27 @@ export async function swipeElement(locator: Locator, deltaX: number) {
   const touch = await startTouch(locator.page(), { x: center.x - deltaX / 2, y: center.y });
   await touch.moveTo({ x: center.x + deltaX / 2, y: center.y });
   await touch.endTouch();
+}
+
+/** Moves two fingers, one above and one below `center`, from one distance to another. */
+export async function pinchVertically(
+  page: Page,
+  center: Point,
+  fromDistance: number,
+  toDistance: number,
+) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= MOVE_STEP_COUNT; step += 1) {
+    const distance = fromDistance + ((toDistance - fromDistance) * step) / MOVE_STEP_COUNT;
+    const touchPoints = [-1, 1].map((sign, id) => ({
+      id,
+      x: center.x,
+      y: center.y + (sign * distance) / 2,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
