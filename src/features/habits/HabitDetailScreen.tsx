@@ -28,6 +28,7 @@ import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/types';
 import {
   getHabitDetail,
+  getHabitLifetimeTotals,
   HABIT_GRID_WEEK_COUNT,
   type HabitDetail,
 } from '@/services/planner/habitQueries';
