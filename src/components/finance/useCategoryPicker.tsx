@@ -12,12 +12,14 @@ import { useShowSheet } from '@/stores/sheetStore';
 
 import { getCategoryIcon } from './categoryIcons';
 import { CategoryOptions } from './CategoryOptions';
+import { useDefaultCategoriesOffer } from './useDefaultCategoriesOffer';
 import { SearchField } from '../forms/SearchField';
 import { Sheet } from '../sheets/Sheet';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
 import { QueryView } from '../ui/QueryView';
 import { Section } from '../ui/SectionHeader';
+import { TextButton } from '../ui/TextButton';
 
 const RECENT_CATEGORY_COUNT = 6;
 
@@ -43,6 +45,7 @@ function CategorySheet({
   onSelect,
 }: CategoryPickerOptions & { onSelect(categoryId: string | null): void }) {
   const runCommand = useRunCommand();
+  const offerDefaultCategories = useDefaultCategoriesOffer();
   const query = useCategoryTree();
   const [searchText, setSearchText] = useState('');
   const recentCategories = useCategoryUsage(kind)
@@ -105,6 +108,13 @@ function CategorySheet({
           icon={Plus}
           variant="secondary"
           onPress={() => createAndSelect(kind)}
+        />
+      )}
+      {kind && name === '' && query.data?.nodesById.size === 0 && (
+        <TextButton
+          label="Preview the default set"
+          variant="rowTitle"
+          onPress={offerDefaultCategories}
         />
       )}
     </Sheet>

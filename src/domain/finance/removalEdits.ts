@@ -64,6 +64,9 @@ export function buildRemovalEdits(tree: CategoryTree, removal: CategoryRemoval):
       );
       if (duplicate) {
         edits.set(child.id, { replacedById: duplicate.id });
+        if (duplicate.archived && !child.archived) {
+          edits.set(duplicate.id, { ...edits.get(duplicate.id), archived: false });
+        }
         reparentChildren(child, duplicate.id);
       } else {
         edits.set(child.id, { parentId, sortOrder: getNextSortOrder(siblings) });

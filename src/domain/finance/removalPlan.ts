@@ -58,7 +58,7 @@ export function planCategoryRemoval(
   return {
     edits,
     removedCategories,
-    movedChildren: editedCategories.filter(({ id }) => editedTree.nodesById.has(id)),
+    movedChildren: editedCategories.filter(({ id }) => edits.get(id)?.parentId !== undefined),
     mergedChildren: removal.deletesChildren
       ? []
       : removedCategories.filter(({ id }) => !removal.sourceIds.includes(id)),

@@ -23,7 +23,7 @@ export function NetWorthCard({ overview }: { overview: AccountOverview }) {
   return (
     <Card>
       <VStack>
-        <HStack gap="sm" justify="space-between">
+        <HStack gap="sm" justify="space-between" isWrapping>
           <Text variant="caption" color="textSecondary">
             Net worth
           </Text>

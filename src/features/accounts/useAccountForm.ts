@@ -12,8 +12,8 @@ import { parseAmountField } from '@/domain/money/parseAmountField';
 import { useExecuteCommand } from '@/hooks/useCommand';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
+import { resolveEditorChanges } from '@/services/editorChanges';
 import { createAccount, updateAccount } from '@/services/finance/accounts';
-import { collectEditorChanges } from '@/services/finance/collectEditorChanges';
 
 type AccountValues = Omit<AccountFields, 'openingBalanceMinor'> & { balanceText: string };
 
@@ -53,7 +53,7 @@ export function useAccountForm(account: Account | null, initialValues: Partial<A
               updateAccount(
                 tx,
                 account.id,
-                await collectEditorChanges(tx, 'account', account, fields),
+                await resolveEditorChanges(tx, 'account', account, fields),
               ),
             { undoMessage: 'Account saved' },
           )

@@ -9,8 +9,8 @@ import { useToday } from '@/hooks/useClock';
 import { useExecuteCommand } from '@/hooks/useCommand';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
+import { resolveEditorChanges } from '@/services/editorChanges';
 import { createBudget, updateBudget } from '@/services/finance/budgets';
-import { collectEditorChanges } from '@/services/finance/collectEditorChanges';
 
 type BudgetValues = Omit<BudgetFields, 'amountMinor' | 'amountHistory'> & { amountText: string };
 
@@ -46,7 +46,7 @@ export function useBudgetForm(budget: Budget | null, initialValues: Partial<Budg
       execute(
         async (tx) => {
           if (!budget) return createBudget(tx, fields);
-          const changes = await collectEditorChanges(tx, 'budget', budget, fields);
+          const changes = await resolveEditorChanges(tx, 'budget', budget, fields);
           return updateBudget(tx, budget.id, changes);
         },
         { undoMessage: budget ? 'Budget saved' : 'Budget added' },

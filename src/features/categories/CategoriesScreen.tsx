@@ -4,6 +4,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import { useState } from 'react';
 
+import { useDefaultCategoriesOffer } from '@/components/finance/useDefaultCategoriesOffer';
 import { SearchField } from '@/components/forms/SearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
@@ -20,7 +21,6 @@ import { useSelectionMode } from '@/hooks/useSelectionMode';
 import { CategorySelectionBar } from './CategorySelectionBar';
 import { CategoryTreeView } from './CategoryTreeView';
 import { useCategoryOverview } from './useCategoryOverview';
-import { useDefaultCategoriesOffer } from './useDefaultCategoriesOffer';
 
 export function CategoriesScreen() {
   const { navigate } = useNavigation();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { GroupedCell } from '@/components/ui/GroupedList';
+import { useListProps } from '@/components/ui/useListProps';
 import { DomainError } from '@/domain/errors';
 import { planCategoryMove, type CategoryPosition } from '@/domain/finance/categoryMove';
 import {
@@ -11,8 +12,7 @@ import {
   type CategoryNode,
   type CategoryTree,
 } from '@/domain/finance/categoryTree';
-import { useBottomInset, useListBottomPadding } from '@/hooks/useBottomInset';
-import { SPACING } from '@/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 
 import { DragPreview } from './DragPreview';
 import { DropIndicator } from './DropIndicator';
@@ -45,7 +45,7 @@ type Props = {
 };
 
 export function CategoryTreeList({ tree, rows, renderRow, footer, isDragEnabled, onDrop }: Props) {
-  const paddingBottom = useListBottomPadding();
+  const listProps = useListProps();
   const listRef = useRef<FlashListRef<TreeRow>>(null);
   const [listHeight, setListHeight] = useState(0);
   const visibleHeight = listHeight - useBottomInset();
@@ -88,6 +88,7 @@ export function CategoryTreeList({ tree, rows, renderRow, footer, isDragEnabled,
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       >
         <FlashList
+          {...listProps}
           ref={listRef}
           data={rows}
           renderItem={renderItem}
@@ -96,10 +97,7 @@ export function CategoryTreeList({ tree, rows, renderRow, footer, isDragEnabled,
           ListFooterComponent={footer}
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
           scrollEventThrottle={16}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+          scrollEnabled={drag === null}
         />
         {drag && <DragPreview drag={drag} refusal={refusal} pointerY={pointerY} />}
       </View>

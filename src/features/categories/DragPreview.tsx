@@ -23,7 +23,7 @@ export function DragPreview({ drag: { category, target }, refusal, pointerY }: P
     ? `${ZONE_LABELS[target.zone]} ${target.row.category.name}`
     : 'Drag to move';
   return (
-    <Animated.View style={[styles.preview, positionStyle]}>
+    <Animated.View testID="drag-preview" style={[styles.preview, positionStyle]}>
       <IconTile {...getCategoryIcon(category)} size={SUBCATEGORY_TILE_SIZE} />
       <VStack isFlexible>
         <Text variant="rowTitle" numberOfLines={1}>

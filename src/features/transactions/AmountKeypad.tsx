@@ -50,7 +50,12 @@ export function AmountKeypad({ text, currency, onChange }: Props) {
   }
 
   return (
-    <VStack role="group" aria-label="Keypad" gap={gap} style={styles.keypad}>
+    <VStack
+      role="group"
+      aria-label="Keypad"
+      gap={gap}
+      style={[styles.keypad, isCompact && styles.compactKeypad]}
+    >
       {DIGIT_ROWS.map((digits) => (
         <HStack key={digits} gap={gap}>
           {[...digits].map((digit) => renderKey(digit))}
@@ -74,6 +79,7 @@ export function AmountKeypad({ text, currency, onChange }: Props) {
 
 const useStyles = createStyles(({ colors }) => ({
   keypad: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  compactKeypad: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
   key: {
     flex: 1,
     height: SIZES.row,

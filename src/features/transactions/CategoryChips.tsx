@@ -23,8 +23,7 @@ export function CategoryChips({
 }) {
   const pickCategory = useCategoryPicker();
   const kind = values.type === 'expense' || isRefund ? 'expense' : 'income';
-  const frequentCategories = useCategoryUsage(kind)
-    .slice()
+  const frequentCategories = [...useCategoryUsage(kind)]
     .sort((first, second) => second.transactionCount - first.transactionCount)
     .map(({ category }) => category);
   const rootCategories = listCategories(tree, kind).filter(

@@ -16,6 +16,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { HStack, VStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { combineDateTime, getDatePart, getTimePart } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FONT_FAMILIES, SIZES, SPACING } from '@/theme';
@@ -56,7 +57,11 @@ function AccountRow({
         aria-label={`${label}, ${account?.name ?? 'Choose'}`}
         icon={icon}
         title={title ?? label}
-        value={account ? formatAmount(account.balanceMinor, account.currency) : 'Choose'}
+        trailing={
+          <Text variant="caption" color="textSecondary" isTabular>
+            {account ? formatAmount(account.balanceMinor, account.currency) : 'Choose'}
+          </Text>
+        }
         hasChevron
         onPress={changeAccount}
       />

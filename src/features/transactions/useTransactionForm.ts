@@ -19,7 +19,7 @@ import { useLocalNow } from '@/hooks/useClock';
 import { useExecuteCommand } from '@/hooks/useCommand';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/useSettings';
-import { collectEditorChanges } from '@/services/finance/collectEditorChanges';
+import { resolveEditorChanges } from '@/services/editorChanges';
 import { createTransaction, updateTransaction } from '@/services/finance/transactions';
 
 type TransactionValues = Omit<TransactionFields, 'amountMinor'> & { amountText: string };
@@ -41,7 +41,7 @@ async function saveTransaction(
     return updateTransaction(
       tx,
       baseline.id,
-      await collectEditorChanges(tx, 'transaction', baseline, fields),
+      await resolveEditorChanges(tx, 'transaction', baseline, fields),
     );
   }
   await setDeviceValue(tx, LAST_ACCOUNT_ID, fields.accountId);

@@ -2,6 +2,7 @@ import { listRecords } from '@/database/readRecords';
 import { createTestLedger } from '@dev/testing/testLedger';
 
 import { updateBudget } from './budgets';
+import { setCategoryArchived } from './categories';
 import { undoCategoryChange } from './categoryChanges';
 import { previewCategoryRemoval, removeCategories } from './categoryRemoval';
 
@@ -61,6 +62,18 @@ describe('merging categories', () => {
     const ledger = await createLedger(['A', 'A/B', 'A/B/C', 'D', 'D/E']);
 
     await expect(ledger.mergePaths('A', targetPath)).rejects.toThrow(message);
+  });
+
+  it('restores an archived child that an active one merges into', async () => {
+    const ledger = await createLedger(['A', 'A/Other', 'B', 'B/Other']);
+    await ledger.execute(setCategoryArchived, ledger.getCategoryId('B/Other'), true);
+
+    await ledger.mergePaths('A', 'B');
+
+    expect(await listRecords(ledger.db, 'category')).toMatchObject([
+      { name: 'B' },
+      { name: 'Other', archived: false },
+    ]);
   });
 
   it('refuses a target of the other kind', async () => {

@@ -1,15 +1,16 @@
-import { getCategoryIcon } from '@/components/finance/categoryIcons';
-import { Sheet } from '@/components/sheets/Sheet';
-import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Row';
-import { Section } from '@/components/ui/SectionHeader';
 import { CATEGORY_KIND_OPTIONS } from '@/domain/finance/category';
 import { DEFAULT_CATEGORIES } from '@/domain/finance/defaultCategories';
 import { useRunCommand } from '@/hooks/useCommand';
 import { addDefaultCategories } from '@/services/finance/defaultCategories';
 import { useShowSheet } from '@/stores/sheetStore';
+
+import { getCategoryIcon } from './categoryIcons';
+import { Sheet } from '../sheets/Sheet';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/SectionHeader';
 
 function DefaultCategoriesSheet({ onAccept }: { onAccept(): void }) {
   return (
