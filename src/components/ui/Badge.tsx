@@ -1,18 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZES, SPACING, useTheme, type ColorName } from '@/theme';
+import { applyOpacity, RADIUS, SIZES, SPACING, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconComponent } from './Icon';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// On a dark card, the standard tint would leave the label's contrast below 4.5.
+const FILL_OPACITY = 0.12;
+
 type BadgeProps = { label: string; color?: ColorName; icon?: IconComponent };
 
 export function Badge({ label, color = 'accent', icon }: BadgeProps) {
-  const theme = useTheme();
+  const backgroundColor = applyOpacity(useTheme().colors[color], FILL_OPACITY);
   return (
-    <HStack gap="xs" style={[styles.badge, { backgroundColor: theme.getTint(color) }]}>
+    <HStack gap="xs" style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon icon={icon} color={color} size={13} />}
       <Text variant="badge" color={color} numberOfLines={1} style={styles.label}>
         {label}
