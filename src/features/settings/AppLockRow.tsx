@@ -4,7 +4,9 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Switch } from '@/components/ui/Switch';
-import { useDeviceValue } from '@/hooks/useDeviceValue';
+import { setDeviceValue } from '@/database/deviceValues';
+import { useRunCommand } from '@/hooks/useCommand';
+import { useRootState } from '@/hooks/useRootState';
 import { useAdapters } from '@/hooks/useServices';
 import { IS_LOCK_ENABLED, verifyDeviceOwner } from '@/services/appLock';
 import { useShowSheet } from '@/stores/sheetStore';
@@ -12,7 +14,8 @@ import { useShowSheet } from '@/stores/sheetStore';
 export function AppLockRow() {
   const adapters = useAdapters();
   const showSheet = useShowSheet();
-  const [isEnabled = false, setIsEnabled] = useDeviceValue(IS_LOCK_ENABLED);
+  const runCommand = useRunCommand();
+  const isEnabled = useRootState().data?.isLockEnabled ?? false;
 
   async function changeLock(shouldEnable: boolean) {
     if (shouldEnable && !(await adapters.deviceAuthenticator.isAvailable())) {
@@ -24,7 +27,7 @@ export function AppLockRow() {
         />
       ));
     } else if (await verifyDeviceOwner(adapters, `Turn app lock ${shouldEnable ? 'on' : 'off'}`)) {
-      await setIsEnabled(shouldEnable);
+      await runCommand((tx) => setDeviceValue(tx, IS_LOCK_ENABLED, shouldEnable));
     }
   }
 
