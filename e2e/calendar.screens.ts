@@ -17,6 +17,17 @@ for (const [seed, suffix] of [
   });
 }
 
+test('calendar agenda with a sticky header and the Today button', async ({ page }) => {
+  await openCalendar(page, 'Agenda');
+  const { x, y } = await getCenter(getItem(page, 'Draft proposal, Wed 17 Mar'));
+  await page.mouse.move(x, y);
+  await expect(async () => {
+    await page.mouse.wheel(0, 640);
+    await expect(getItem(page, 'Go to today')).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  await captureScreen(page, 'calendar-agenda-scrolled');
+});
+
 test('calendar drags', async ({ page }) => {
   await openCalendar(page, 'Day');
   const dayDrag = await liftElement(getItem(page, 'Design review'));

@@ -1,4 +1,5 @@
 import type { WriteTransaction } from '@/database/types';
+import { insertRecord } from '@/database/write/writeRecords';
 import { listIndexes } from '@/domain/collections';
 import { getAllDaySchedule } from '@/domain/planner/task';
 import { MAX_TITLE_LENGTH } from '@/domain/records/fieldSchemas';
@@ -12,7 +13,7 @@ export const LONGEST_TITLE = 'Go through every open question about the spring ca
   .repeat(4)
   .slice(0, MAX_TITLE_LENGTH);
 
-/** Brings today to more than 30 items, one with the longest allowed title. */
+/** Brings today to more than 30 items, with the longest allowed title and a 12-digit amount. */
 export async function seedCrowdedDay(tx: WriteTransaction): Promise<void> {
   const random = createRandom(7);
   const timedTasks = listIndexes(18).map(() => ({
@@ -29,4 +30,12 @@ export async function seedCrowdedDay(tx: WriteTransaction): Promise<void> {
     { title: 'Night train', dueAt: combineDateTime(tx.today, '22:30'), durationMin: 540 },
   ];
   await insertInBulk(tx, 'task', [...timedTasks, ...allDayTasks, ...longTasks]);
+  const account = await insertRecord(tx, 'account', { name: 'Jakarta', currency: 'IDR' });
+  await insertRecord(tx, 'transaction', {
+    type: 'income',
+    amountMinor: 99_999_999_999_900,
+    accountId: account.id,
+    occurredAt: combineDateTime(tx.today, '09:20'),
+    note: 'House sale',
+  });
 }

@@ -53,6 +53,15 @@ describe('CalendarScreen views', () => {
     expect(await screen.findByDisplayValue('Review')).toBeOnTheScreen();
   });
 
+  it('opens a reminder in its editor', async () => {
+    const { seedRecord } = await renderCalendar('Day');
+    await seedRecord('reminder', { title: 'Pills', fireAt: '2027-03-17T12:00' });
+
+    await pressButton('Pills, Wed 17 Mar, 12:00, Reminder');
+
+    expect(await screen.findByDisplayValue('Pills')).toBeOnTheScreen();
+  });
+
   it('keeps the date chosen from the title across views', async () => {
     await renderCalendar('Day');
     await pressButton('March 2027, go to date');

@@ -19,6 +19,13 @@ describe('readAgendaPage', () => {
     expect(await readPageDates(direction, { dueAt: `${date}T09:00` })).toEqual([date]);
   });
 
+  it('fills one page from days that are years apart', async () => {
+    const dates = ['2024-01-05', '2026-11-05', '2027-03-05'];
+    const inputs = dates.map((date) => ({ dueAt: `${date}T09:00` }));
+
+    expect(await readPageDates(-1, ...inputs)).toEqual(dates);
+  });
+
   it('excludes the cursor date when reading backwards', async () => {
     expect(await readPageDates(-1, { dueAt: '2027-03-17T09:00' })).toEqual([]);
   });

@@ -41,7 +41,7 @@ function EmptyAgenda({ date }: { date: LocalDate }) {
         hint={
           isFiltered
             ? 'Your filters may be hiding some items.'
-            : 'Tasks, reminders and habits line up here by day.'
+            : 'Your plans line up here, day by day.'
         }
         action={{ label: 'Add task', onPress: addTask }}
       />

@@ -1,15 +1,15 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { addDays, toLocalDateTime, type LocalDate } from '@/domain/time/localTime';
+import { toLocalDateTime, type LocalDate } from '@/domain/time/localTime';
 import { useToday } from '@/hooks/useClock';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { CALENDAR_TOPICS } from '@/services/calendar/listCalendarItems';
 import {
+  getNextCursorDate,
   readAgendaPage,
   type AgendaCursor,
-  type AgendaDay,
 } from '@/services/calendar/readAgendaPage';
 
 /**
@@ -21,11 +21,6 @@ export function useAgendaDays(anchorDate: LocalDate, direction: AgendaCursor['di
   const filters = useSettings().calendarFilters;
   const today = useToday();
 
-  function getNextCursorDate(days: AgendaDay[]): LocalDate | undefined {
-    const lastDay = days.at(-1);
-    return direction === 1 ? lastDay && addDays(lastDay.date, 1) : days[0]?.date;
-  }
-
   return useInfiniteQuery({
     queryKey: ['agendaDays', anchorDate, direction, filters, today],
     queryFn: ({ pageParam: date }) =>
@@ -35,7 +30,7 @@ export function useAgendaDays(anchorDate: LocalDate, direction: AgendaCursor['di
         { filters, now: toLocalDateTime(adapters.clock.getNow()) },
       ),
     initialPageParam: anchorDate,
-    getNextPageParam: getNextCursorDate,
+    getNextPageParam: (days) => getNextCursorDate(days, direction),
     meta: { topics: CALENDAR_TOPICS },
     subscribed: useIsScreenFocused(),
   });

@@ -7,10 +7,16 @@ import { GRID_FONT_SCALE } from '../items/itemAppearance';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
-type Props = { text: DerivedValue<string>; color: ColorName; align?: 'center'; testID?: string };
+type Props = {
+  text: DerivedValue<string>;
+  variant?: 'footnote' | 'micro';
+  color: ColorName;
+  align?: 'center';
+  testID?: string;
+};
 
 /** Text that changes without a React render, which only a TextInput's `text` prop allows. */
-export function AnimatedLabel({ text, color, align, testID }: Props) {
+export function AnimatedLabel({ text, variant = 'footnote', color, align, testID }: Props) {
   const { colors } = useTheme();
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
   return (
@@ -19,14 +25,13 @@ export function AnimatedLabel({ text, color, align, testID }: Props) {
       readOnly
       animatedProps={animatedProps}
       maxFontSizeMultiplier={GRID_FONT_SCALE}
-      style={[styles.label, { color: colors[color], textAlign: align }]}
+      style={[TYPOGRAPHY[variant], styles.label, { color: colors[color], textAlign: align }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   label: {
-    ...TYPOGRAPHY.footnote,
     fontFamily: FONT_FAMILIES.semibold,
     width: '100%',
     padding: 0,

@@ -13,7 +13,7 @@ export type Point = { x: number; y: number };
 export type DragSession = {
   item: MovableItem;
   mode: 'move' | 'resize';
-  /** The item's start relative to the grid column of the touch. Null outside the time grid. */
+  /** The start relative to the date where it was touched. Null in the tray and all-day row. */
   startMin: number | null;
 };
 

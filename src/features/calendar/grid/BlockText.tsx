@@ -12,12 +12,13 @@ import { wrapWords } from '../items/wrapWords';
 /** Below this width an ellipsis would replace most of a word, so lines are clipped instead. */
 const MIN_ELLIPSIS_WIDTH = 44;
 const CHARACTER_WIDTH = 5.6;
+const MIN_WIDTH_FOR_PROJECT = 180;
 const MAX_TITLE_LINE_COUNT = 3;
 
-type Props = { item: CalendarItem; height: number };
+type Props = { item: CalendarItem; height: number; width: number };
 
 /** Wraps the title itself, because native text breaks inside a word in so narrow a column. */
-export function CompactBlockText({ item, height, width }: Props & { width: number }) {
+export function CompactBlockText({ item, height, width }: Props) {
   const lines = wrapWords(formatItemLabel(item, useFormatters()), width / CHARACTER_WIDTH);
   const lineCount = Math.max(1, Math.floor(height / TYPOGRAPHY.micro.lineHeight));
   return lines.slice(0, lineCount).map((line, lineIndex) => (
@@ -35,8 +36,9 @@ export function CompactBlockText({ item, height, width }: Props & { width: numbe
   ));
 }
 
-export function BlockText({ item, height }: Props) {
+export function BlockText({ item, height, width }: Props) {
   const formatters = useFormatters();
+  const projectName = item.type === 'task' && width >= MIN_WIDTH_FOR_PROJECT && item.projectName;
   const titleLineCount = Math.floor(
     (height - TYPOGRAPHY.footnote.lineHeight) / TYPOGRAPHY.label.lineHeight,
   );
@@ -58,10 +60,7 @@ export function BlockText({ item, height }: Props) {
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
         >
-          {joinDetails([
-            formatItemTime(item, formatters),
-            item.type === 'task' && item.projectName,
-          ])}
+          {joinDetails([formatItemTime(item, formatters), projectName])}
         </Text>
       )}
     </>

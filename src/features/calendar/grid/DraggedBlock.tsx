@@ -56,6 +56,8 @@ export function DraggedBlock({
   const backgroundColor = useTheme().colors[color];
   const { gutterWidth, minBlockHeight, trailingPadding } = GRID_METRICS[view];
   const { startLabel, endLabel, rangeLabel } = useTimeLabels(target);
+  const variant = useFormatters().uses24HourClock ? 'footnote' : 'micro';
+  const gutterLabelProps = { variant, color, align: 'center' } as const;
   const hasDuration = item.type === 'task';
 
   const rowStyle = useAnimatedStyle(() => {
@@ -80,9 +82,9 @@ export function DraggedBlock({
     <View style={[styles.viewport, { top: viewport.top }]}>
       <Animated.View style={[styles.row, rowStyle]}>
         <View style={[styles.gutter, { width: gutterWidth }]}>
-          <AnimatedLabel testID="drag-start-time" text={startLabel} color={color} align="center" />
+          <AnimatedLabel testID="drag-start-time" text={startLabel} {...gutterLabelProps} />
           {hasDuration && (
-            <AnimatedLabel testID="drag-end-time" text={endLabel} color={color} align="center" />
+            <AnimatedLabel testID="drag-end-time" text={endLabel} {...gutterLabelProps} />
           )}
         </View>
         <Animated.View style={[blockStyle, columnStyle]}>

@@ -27,19 +27,16 @@ export function GridItem({ block, date, hourHeight, isCompact, actions }: Props)
   const opacity = useDragSourceStyle(item)?.opacity;
   const { startMin, endMin } = getMinuteSpan(item, date);
   const textHeight = ((block.endMin - block.startMin) * hourHeight) / 60 - SPACING.sm;
+  const ItemText = isCompact ? CompactBlockText : BlockText;
   const isResizable = item.type === 'task' && !item.isDone && endMin <= MINUTES_PER_DAY;
 
   return (
     <BlockSurface frame={block} color={getItemColor(item)} opacity={opacity}>
       <Touchable
-        {...actions.getPressProps(item, startMin)}
+        {...actions.getPressProps(item, date)}
         style={[styles.body, isCompact && styles.compactBody]}
       >
-        {isCompact ? (
-          <CompactBlockText item={item} height={textHeight} width={block.width} />
-        ) : (
-          <BlockText item={item} height={textHeight} />
-        )}
+        <ItemText item={item} height={textHeight} width={block.width} />
       </Touchable>
       {!isCompact && <ItemMarker item={item} actions={actions} style={styles.marker} />}
       {isResizable && (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 
-import { BadgeButton } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
+import { TextButton } from '@/components/ui/TextButton';
 import { getAllDaySchedule } from '@/domain/planner/task';
 import type { LocalDate } from '@/domain/time/localTime';
+import { SPACING } from '@/theme';
 
 export function EmptyDayRow({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function EmptyDayRow({ date }: { date: LocalDate }) {
     <Row
       title="Nothing planned"
       titleColor="textSecondary"
-      trailingControl={<BadgeButton icon={Plus} label="Add task" onPress={addTask} />}
+      style={{ paddingRight: SPACING.md }} trailingControl={<TextButton label="Add task" onPress={addTask} />}
     />
   );
 }

@@ -26,6 +26,9 @@ import {
 import type { ItemActions } from './useItemActions';
 import { useDragSourceStyle } from '../drag/dragState';
 
+/** A longer amount goes below the title, which it would otherwise squeeze out. */
+const MAX_TRAILING_AMOUNT_LENGTH = 10;
+
 type Props = { item: CalendarItem; date: LocalDate; actions: ItemActions };
 
 function renderTrailingControl(item: CalendarItem, actions: ItemActions) {
@@ -56,24 +59,39 @@ export function ItemRow({ item, date, actions }: Props) {
   const isContinued = item.startAt < date;
   const startTime = formatters.formatTime(isContinued ? '00:00' : getTimePart(item.startAt));
   const details = isContinued ? formatItemTime(item, formatters) : formatItemDetails(item);
+  const amount = item.type === 'transaction' && formatItemAmount(item, formatters, 'always');
+  const isAmountLong = amount !== false && amount.length > MAX_TRAILING_AMOUNT_LENGTH;
+  const amountText = amount !== false && (
+    <Text variant="tab" weight="semibold" isTabular>
+      {amount}
+    </Text>
+  );
   const timeStyle = [styles.time, !formatters.uses24HourClock && styles.twelveHourTime];
 
   return (
     <Row
-      {...actions.getPressProps(item)}
+      {...actions.getPressProps(item, date)}
       style={dragSourceStyle}
       title={item.title}
       titleColor={item.isDone ? 'textSecondary' : 'text'}
       isStruckThrough={isItemStruckThrough(item)}
       subtitle={
-        details !== '' && (
-          <HStack gap="xs">
-            {getItemRepeatLabel(item) !== null && <Icon icon={Repeat} size={12} />}
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
-              {details}
-            </Text>
-          </HStack>
-        )
+        <>
+          {isAmountLong && amountText}
+          {details !== '' && (
+            <HStack gap="xs">
+              {getItemRepeatLabel(item) !== null && <Icon icon={Repeat} size={12} />}
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.details}
+              >
+                {details}
+              </Text>
+            </HStack>
+          )}
+        </>
       }
       leadingControl={
         <HStack>
@@ -87,13 +105,7 @@ export function ItemRow({ item, date, actions }: Props) {
           )}
         </HStack>
       }
-      trailing={
-        item.type === 'transaction' && (
-          <Text variant="tab" weight="semibold" align="right" isTabular style={styles.amount}>
-            {formatItemAmount(item, formatters, 'always')}
-          </Text>
-        )
-      }
+      trailing={!isAmountLong && amountText}
       trailingControl={renderTrailingControl(item, actions)}
     />
   );
@@ -104,5 +116,4 @@ const styles = StyleSheet.create({
   twelveHourTime: { minWidth: 62 },
   marker: { width: SIZES.touchTarget, height: SIZES.touchTarget },
   details: { flexShrink: 1 },
-  amount: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -10,9 +10,9 @@ import { useReminderActions } from '@/components/planner/useReminderActions';
 import { useTaskActions } from '@/components/planner/useTaskActions';
 import { useActionMenu, type MenuAction } from '@/components/sheets/useActionMenu';
 import type { TouchableProps } from '@/components/ui/Touchable';
-import type { CalendarItem } from '@/domain/calendar/calendarItem';
+import { getMinuteSpan, type CalendarItem } from '@/domain/calendar/calendarItem';
 import { isItemMovable, type MovableItem } from '@/domain/calendar/itemSchedule';
-import { getDatePart } from '@/domain/time/localTime';
+import { getDatePart, type LocalDate } from '@/domain/time/localTime';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -81,21 +81,25 @@ export function useItemActions(onNavigate?: () => void) {
   const showItemMenu = (item: MovableItem) => showMenu(item.title, listMenuActions(item));
 
   /** A long press starts a drag inside a DragSurface, and shows the menu elsewhere. */
-  function getLongPressProps(item: CalendarItem, startMin: number | null = null) {
+  function getLongPressProps(item: CalendarItem, shownDate?: LocalDate) {
     if (!isItemMovable(item)) return {};
     return {
       delayLongPress: LONG_PRESS_DELAY_MS,
-      onLongPress: () =>
-        dragSurface ? dragSurface.startDrag({ item, mode: 'move', startMin }) : showItemMenu(item),
+      onLongPress() {
+        if (dragSurface === null) return void showItemMenu(item);
+        const startMin = shownDate ? getMinuteSpan(item, shownDate).startMin : null;
+        dragSurface.startDrag({ item, mode: 'move', startMin });
+      },
     };
   }
 
-  function getPressProps(item: CalendarItem, startMin: number | null = null): PressProps {
+  /** `shownDate` is the date under which `item` is drawn. The tray and the all-day row omit it. */
+  function getPressProps(item: CalendarItem, shownDate?: LocalDate): PressProps {
     const menuActions = isItemMovable(item) ? listMenuActions(item) : [];
     return {
       'aria-label': describeItem(item, formatters),
       onPress: () => openItem(item),
-      ...getLongPressProps(item, startMin),
+      ...getLongPressProps(item, shownDate),
       accessibilityActions: menuActions.map(({ label }) => ({ name: label, label })),
       onAccessibilityAction: ({ nativeEvent }) =>
         menuActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),

@@ -31,24 +31,20 @@ type Props = {
 /** Too small to open by a tap, which selects its date instead. A long press drags it. */
 function ItemChip({
   item,
+  date,
   actions,
   onPress,
-}: Pick<Props, 'actions' | 'onPress'> & { item: CalendarItem }) {
+}: Pick<Props, 'date' | 'actions' | 'onPress'> & { item: CalendarItem }) {
   const dragSourceStyle = useDragSourceStyle(item);
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      {...actions.getLongPressProps(item)}
+      {...actions.getLongPressProps(item, date)}
       style={dragSourceStyle}
     >
-      <CompactChip
-        label={item.title}
-        color={getItemColor(item)}
-        height={CHIP_HEIGHT}
-        isStruckThrough={item.isDone}
-      />
+      <CompactChip label={item.title} color={getItemColor(item)} height={CHIP_HEIGHT} />
     </Pressable>
   );
 }
@@ -94,7 +90,7 @@ export function MonthCell({
         <View style={[styles.dot, hasDiaryEntry && styles.diaryDot]} />
       </View>
       {visibleItems.map((item) => (
-        <ItemChip key={item.key} item={item} actions={actions} onPress={onPress} />
+        <ItemChip key={item.key} item={item} date={date} actions={actions} onPress={onPress} />
       ))}
       {hiddenCount > 0 && (
         <CompactChip label={`+${hiddenCount}`} color="textSecondary" height={CHIP_HEIGHT} />

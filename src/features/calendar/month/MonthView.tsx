@@ -53,9 +53,11 @@ export function MonthView({ width }: { width: number }) {
   const { from, to } = getMonthGridRange(selection.selectedDate, useSettings().weekStart);
   const geometry = { top: viewport.top, width, rowCount: countDaysBetween(from, to) / 7 };
 
-  function getDropSchedule({ item }: DragSession) {
+  function getDropSchedule({ item, startMin }: DragSession) {
     const cell = findMonthCell(touch.pointer.get(), viewport.scrollY.get(), geometry);
-    return cell && moveScheduleToDate(item, addDays(from, cell.cellIndex));
+    // An item that is dragged by its part after midnight starts on the day before the cell.
+    const dayOffset = startMin !== null && startMin < 0 ? -1 : 0;
+    return cell && moveScheduleToDate(item, addDays(from, cell.cellIndex + dayOffset));
   }
 
   return (
