@@ -22,6 +22,8 @@ export function createDatabase(
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // Releases a user's lock when the network fails in the middle of a push.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
   });
   // Without both listeners, a lost connection would end the process.
   pool.on('error', () => undefined);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -69,6 +70,10 @@ export const records = pgTable(
   (table) => [
     // Derived ids repeat between users.
     primaryKey({ columns: [table.userId, table.id] }),
-    uniqueIndex('records_cursor').on(table.userId, table.syncedAtMs),
+    // Every row meets the condition. It keeps the planner from using this index for a lookup by
+    // id, which scans all rows of a user who is not in the statistics yet.
+    uniqueIndex('records_cursor')
+      .on(table.userId, table.syncedAtMs)
+      .where(sql`synced_at_ms > 0`),
   ],
 );

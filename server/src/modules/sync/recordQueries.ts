@@ -17,10 +17,10 @@ export async function listVersions(db: DatabaseHandle, userId: string, ids: stri
   return rows;
 }
 
-async function insertVersions(
+export async function insertVersions(
   db: DatabaseHandle,
   { userId, versions, firstSyncedAtMs }: VersionBatch,
-  conflictAction: SQL,
+  conflictClause: SQL = sql.empty(),
 ): Promise<void> {
   if (versions.length === 0) return;
   // No value contains a line feed (JSON escapes it), so joining avoids the cost of array quoting.
@@ -34,17 +34,18 @@ async function insertVersions(
       ${bindColumn('id')}, ${bindColumn('type')}, ${bindColumn('body')},
       ${bindColumn('updatedAtMs')}, ${bindColumn('changeId')}
     ) with ordinality as batch (id, type, body, updated_at_ms, change_id, row_number)
-    on conflict (user_id, id) ${conflictAction}`);
+    ${conflictClause}`);
 }
 
 export function upsertVersions(db: DatabaseHandle, batch: VersionBatch): Promise<void> {
-  const replaceRow = sql`do update set body = excluded.body, change_id = excluded.change_id,
+  const replaceRow = sql`on conflict (user_id, id) do update set
+    body = excluded.body, change_id = excluded.change_id,
     updated_at_ms = excluded.updated_at_ms, synced_at_ms = excluded.synced_at_ms`;
   return insertVersions(db, batch, replaceRow);
 }
 
 export function insertMissingVersions(db: DatabaseHandle, batch: VersionBatch): Promise<void> {
-  return insertVersions(db, batch, sql`do nothing`);
+  return insertVersions(db, batch, sql`on conflict (user_id, id) do nothing`);
 }
 
 type PageOptions = { userId: string; sinceMs: number; maxRecords: number; maxBytes: number };
@@ -67,7 +68,7 @@ export async function findPage(
   const { rows } = await db.execute<Page>(sql`
     with candidates as (
       select type, body, synced_at_ms from records
-      where user_id = ${userId} and synced_at_ms > ${sinceMs}
+      where user_id = ${userId} and synced_at_ms > 0 and synced_at_ms > ${sinceMs}
       order by synced_at_ms limit ${maxRecords + 1}
     ), measured as (
       select *, count(*) over running <= ${maxRecords}

@@ -3,7 +3,13 @@ import { runTransaction } from '../../db/database.js';
 import { HttpError } from '../../errors.js';
 import { SerializedJson } from '../../http/defineRoute.js';
 import { parseChange } from './parseChange.js';
-import { findPage, insertMissingVersions, listVersions, upsertVersions } from './recordQueries.js';
+import {
+  findPage,
+  insertMissingVersions,
+  insertVersions,
+  listVersions,
+  upsertVersions,
+} from './recordQueries.js';
 import { resolveChanges } from './resolveChanges.js';
 import { lockSyncState, updateLastSyncedAt } from './syncQueries.js';
 import {
@@ -41,7 +47,9 @@ export function pushChanges(
 
     const firstWriteMs = Math.max(state.lastSyncedAtMs + 1, Date.now());
     const firstConflictMs = firstWriteMs + writes.length;
-    await upsertVersions(tx, { userId, versions: writes, firstSyncedAtMs: firstWriteMs });
+    // A plain insert skips the upsert's index probe per row, which matters in a first upload.
+    const writeVersions = storedVersions.length === 0 ? insertVersions : upsertVersions;
+    await writeVersions(tx, { userId, versions: writes, firstSyncedAtMs: firstWriteMs });
     // An existing conflict is kept, so a retry does not revive one that the user has dismissed.
     await insertMissingVersions(tx, {
       userId,
