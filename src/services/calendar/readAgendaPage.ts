@@ -16,12 +16,17 @@ export type AgendaDay = { date: LocalDate; items: CalendarItem[] };
 export type AgendaCursor = { date: LocalDate; direction: 1 | -1 };
 
 /** Returns the nearest days that have items, in ascending order. */
-export async function readAgendaPage(db: DatabaseHandle, { date, direction }: AgendaCursor, options: CalendarOptions): Promise<AgendaDay[]> {
+export async function readAgendaPage(
+  db: DatabaseHandle,
+  { date, direction }: AgendaCursor,
+  options: CalendarOptions,
+): Promise<AgendaDay[]> {
   const days: AgendaDay[] = [];
   let nearDate = date;
   for (const dayCount of SEARCH_WINDOW_DAYS) {
     const farDate = addDays(nearDate, direction * dayCount);
-    const range = direction === 1 ? { from: nearDate, to: farDate } : { from: farDate, to: nearDate };
+    const range =
+      direction === 1 ? { from: nearDate, to: farDate } : { from: farDate, to: nearDate };
     for (const [itemDate, items] of await listCalendarItems(db, range, options)) {
       days.push({ date: itemDate, items });
     }
@@ -33,7 +38,10 @@ export async function readAgendaPage(db: DatabaseHandle, { date, direction }: Ag
 }
 
 /** Returns the date from which the page after `days` is read, or undefined after the last page. */
-export function getNextCursorDate(days: readonly AgendaDay[], direction: AgendaCursor['direction']): LocalDate | undefined {
+export function getNextCursorDate(
+  days: readonly AgendaDay[],
+  direction: AgendaCursor['direction'],
+): LocalDate | undefined {
   const farthestDay = days.at(direction === 1 ? -1 : 0);
   if (!farthestDay || days.length < MIN_DAYS_PER_PAGE) return undefined;
   return direction === 1 ? addDays(farthestDay.date, 1) : farthestDay.date;

@@ -13,7 +13,8 @@ export function EmptyDayRow({ date }: { date: LocalDate }) {
     <Row
       title="Nothing planned"
       titleColor="textSecondary"
-      style={{ paddingRight: SPACING.md }} trailingControl={<TextButton label="Add task" onPress={addTask} />}
+      style={{ paddingRight: SPACING.md }}
+      trailingControl={<TextButton label="Add task" onPress={addTask} />}
     />
   );
 }
