@@ -36,12 +36,11 @@ test('account sheets', async ({ page }) => {
   await captureScreen(page, 'sync-delete-data');
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Delete account');
-  // Unlike fill, tap waits until the sheet has stopped moving.
-  await getPasswordField(page).tap();
+  await captureScreen(page, 'sync-delete-account');
   await getPasswordField(page).fill('incorrect');
   await tapButton(page, 'Delete for good');
   await expect(getVisibleText(page, 'That isn’t your password.')).toBeVisible();
-  await captureScreen(page, 'sync-delete-account');
+  await captureScreen(page, 'sync-delete-account-error');
 });
 
 test('a build without a server', async ({ page }) => {
