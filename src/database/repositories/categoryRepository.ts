@@ -1,6 +1,10 @@
 import { desc } from 'drizzle-orm';
 
-import { buildCategoryTree, type CategoryTree } from '@/domain/finance/categoryTree';
+import {
+  buildCategoryTree,
+  resolveReplacements,
+  type CategoryTree,
+} from '@/domain/finance/categoryTree';
 
 import { isLive } from '../recordTables';
 import { categories, transactions } from '../schema/financeTables';
@@ -10,6 +14,15 @@ const RECENT_TRANSACTION_COUNT = 200;
 
 export async function getCategoryTree(db: DatabaseHandle): Promise<CategoryTree> {
   return buildCategoryTree(await db.select().from(categories));
+}
+
+/** Reads only the part of the tree that resolveCategoryId needs. */
+export async function getCategoryReplacements(
+  db: DatabaseHandle,
+): Promise<Pick<CategoryTree, 'resolvedIds'>> {
+  const { id, deletedAt, replacedById } = categories;
+  const rows = await db.select({ id, deletedAt, replacedById }).from(categories);
+  return { resolvedIds: resolveReplacements(rows) };
 }
 
 /** Returns the stored `categoryId` of each of the latest transactions, newest first. */

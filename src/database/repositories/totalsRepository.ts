@@ -8,7 +8,7 @@ import type {
 } from '@/domain/finance/transactionFilter';
 import type { LocalDate } from '@/domain/time/localTime';
 
-import { getCategoryTree } from './categoryRepository';
+import { getCategoryReplacements } from './categoryRepository';
 import { buildFilterCondition, CASH_FLOW } from './transactionConditions';
 import { isLive } from '../recordTables';
 import { accounts, transactions } from '../schema/financeTables';
@@ -91,11 +91,11 @@ export async function listCategoryTotals(
   db: DatabaseHandle,
   filter: TransactionFilter,
 ): Promise<CategoryTotals[]> {
-  const tree = await getCategoryTree(db);
+  const replacements = await getCategoryReplacements(db);
   const condition = await buildFilterCondition(db, filter);
   const entries = new Map<string, CategoryTotals>();
   for (const totals of await sumByStoredCategory(db, condition)) {
-    const categoryId = resolveCategoryId(tree, totals.categoryId);
+    const categoryId = resolveCategoryId(replacements, totals.categoryId);
     const entryKey = `${categoryId}/${totals.currency}`;
     const entry = entries.get(entryKey);
     if (entry) {

@@ -34,7 +34,11 @@ function findChainEnd(startId: string, getNextId: (id: string) => string | null)
   return currentId;
 }
 
-function resolveReplacements(storedById: Map<string, Category>): CategoryTree['resolvedIds'] {
+export function resolveReplacements(
+  categories: readonly Pick<Category, 'id' | 'deletedAt' | 'replacedById'>[],
+): CategoryTree['resolvedIds'] {
+  const storedById = indexById(categories);
+
   function getReplacementId(id: string): string | null {
     const category = storedById.get(id);
     return category?.deletedAt ? category.replacedById : null;
@@ -61,7 +65,7 @@ function compareSiblings(first: Category, second: Category): number {
 /** `categories` must include tombstones. Cycles from concurrent edits are broken, not rejected. */
 export function buildCategoryTree(categories: readonly Category[]): CategoryTree {
   const storedById = indexById(categories);
-  const resolvedIds = resolveReplacements(storedById);
+  const resolvedIds = resolveReplacements(categories);
   const visibleCategories = categories.filter(({ id }) => resolvedIds.get(id) === id);
 
   function getParentId(id: string): string | null {
@@ -98,7 +102,10 @@ export function buildCategoryTree(categories: readonly Category[]): CategoryTree
 }
 
 /** Follows merges and deletes to a visible category's id. Null means uncategorized. */
-export function resolveCategoryId(tree: CategoryTree, categoryId: string | null): string | null {
+export function resolveCategoryId(
+  tree: Pick<CategoryTree, 'resolvedIds'>,
+  categoryId: string | null,
+): string | null {
   return categoryId === null ? null : (tree.resolvedIds.get(categoryId) ?? null);
 }
 
