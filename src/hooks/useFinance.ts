@@ -1,8 +1,6 @@
 import { listAccountBalances, listAccounts } from '@/database/repositories/accountRepository';
-import { listDailyAllowances } from '@/database/repositories/budgetRepository';
 import { getCategoryTree } from '@/database/repositories/categoryRepository';
 
-import { useToday } from './useClock';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /** The topics of a query that lists or sums transactions. */
@@ -25,14 +23,5 @@ export function useAccountBalances() {
     key: ['accountBalances'],
     topics: ACCOUNT_TOPICS,
     read: listAccountBalances,
-  });
-}
-
-export function useDailyAllowances() {
-  const today = useToday();
-  return useDatabaseQuery({
-    key: ['dailyAllowances', today],
-    topics: [...BUDGET_TOPICS, 'settings'],
-    read: (db) => listDailyAllowances(db, today),
   });
 }

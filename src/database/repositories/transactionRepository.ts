@@ -26,7 +26,7 @@ export type TransactionListItem = Transaction & {
 const toAccounts = alias(accounts, 'to_accounts');
 
 /** Selects live transactions with their references resolved, newest first. */
-export async function selectTransactions(
+async function selectTransactions(
   db: DatabaseHandle,
   condition: SQL | undefined,
   limit: number,
