@@ -34,6 +34,14 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
+export function replaceAtIndex<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+  return items.map((other, otherIndex) => (otherIndex === index ? item : other));
+}
+
+export function removeAtIndex<Item>(items: readonly Item[], index: number): Item[] {
+  return items.filter((_, otherIndex) => otherIndex !== index);
+}
+
 /** Returns the entries of `next` whose JSON differs from the same key of `previous`. */
 export function getChangedFields<Fields extends object>(
   previous: Partial<Fields>,

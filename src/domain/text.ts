@@ -39,3 +39,8 @@ export function getExcerpt(text: string, searchText = ''): string {
   const startIndex = line.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
   return (startIndex > 0 ? '…' : '') + line.slice(startIndex, startIndex + EXCERPT_LENGTH);
 }
+
+/** Returns at most `maxLength` UTF-16 units of `text`, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}

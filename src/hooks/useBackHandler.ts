@@ -1,14 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button while `isActive`. The most recently activated handler wins. */
 export function useBackHandler(isActive: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isActive, onBack]);
+  }, [isActive]);
 }

@@ -7,6 +7,7 @@ import {
   type LocalDate,
   type LocalDateTime,
 } from '@/domain/time/localTime';
+import { subscribeToClockTicks } from '@/services/clockTicks';
 
 import { useAdapters } from './useServices';
 
@@ -15,22 +16,11 @@ function useClockValue<Value>(select: (now: Date) => Value, tickMs: number): Val
   const { clock, appLifecycle } = useAdapters();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      let timeout: ReturnType<typeof setTimeout>;
-      function scheduleTick() {
-        timeout = setTimeout(
-          () => {
-            onChange();
-            scheduleTick();
-          },
-          tickMs - (clock.getNow().getTime() % tickMs),
-        );
-      }
-      scheduleTick();
-      const unsubscribe = appLifecycle.subscribe(onChange);
-      return () => {
-        clearTimeout(timeout);
-        unsubscribe();
-      };
+      const subscriptions = [
+        subscribeToClockTicks(clock, tickMs, onChange),
+        appLifecycle.subscribe(onChange),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     [appLifecycle, clock, tickMs],
   );

@@ -12,5 +12,7 @@ export function useOpenTab() {
       navigate('Main', { screen: 'Productivity', params: { screen } }, { pop: true }),
     openFinanceTab: (screen: Views['finance']) =>
       navigate('Main', { screen: 'Finance', params: { screen } }, { pop: true }),
+    openAutomationTab: (screen: Views['automation']) =>
+      navigate('Main', { screen: 'Automation', params: { screen } }, { pop: true }),
   };
 }

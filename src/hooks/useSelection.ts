@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { toggleItem } from '@/domain/collections';
 
@@ -11,7 +11,7 @@ export function useSelection() {
   const { haptics } = useAdapters();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const isSelecting = selectedIds.length > 0;
-  const clearSelection = useCallback(() => setSelectedIds([]), []);
+  const clearSelection = () => setSelectedIds([]);
   useBackHandler(useIsScreenFocused() && isSelecting, clearSelection);
 
   return {

@@ -10,16 +10,21 @@ export function useProjectPicker() {
   const pickOption = useOptionPicker();
   const { data: projects = [] } = useRecords('project');
 
-  return (selectedId: string | null, noneLabel = 'No project') => {
+  return (selectedId: string | null, noneLabel: string | null = 'No project') => {
     const projectOptions = projects
       .filter(({ id, status }) => status === 'active' || status === 'paused' || id === selectedId)
       .sort((first, second) => first.name.localeCompare(second.name))
       .map(({ id, name, color }) => ({ value: id, label: name, icon: Folder, color }));
-    const options: PickerOption<string | null>[] = [
-      { value: null, label: noneLabel, icon: CircleDashed, color: 'textSecondary' },
-      ...projectOptions,
-    ];
-    const message = projectOptions.length === 0 ? 'Add projects in the Projects tab.' : undefined;
-    return pickOption({ title: 'Project', message, options, selectedValue: selectedId });
+    const noneOptions: PickerOption<string | null>[] =
+      noneLabel === null
+        ? []
+        : [{ value: null, label: noneLabel, icon: CircleDashed, color: 'textSecondary' }];
+    return pickOption({
+      title: 'Project',
+      message: projectOptions.length === 0 ? 'Add projects in the Projects tab.' : undefined,
+      emptyHint: 'There are no active projects.',
+      options: [...noneOptions, ...projectOptions],
+      selectedValue: selectedId,
+    });
   };
 }

@@ -32,6 +32,6 @@ export function Header({ title, leading, trailing }: Props) {
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.header, paddingHorizontal: SPACING.xs },
-  side: { flexGrow: 1, flexBasis: 2 * SIZES.touchTarget },
+  side: { flexGrow: 1, flexBasis: SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

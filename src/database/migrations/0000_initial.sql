@@ -19,11 +19,13 @@ CREATE TABLE `automation_runs` (
 	`occurrence_key` text NOT NULL,
 	`fired_at` text NOT NULL,
 	`status` text NOT NULL,
-	`message` text NOT NULL
+	`message` text NOT NULL,
+	`outputs` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `automation_runs_occurrence` ON `automation_runs` (`automation_id`,`occurrence_key`);--> statement-breakpoint
-CREATE INDEX `automation_runs_fired` ON `automation_runs` (`deleted_at`,`fired_at`);--> statement-breakpoint
+CREATE INDEX `automation_runs_occurrence` ON `automation_runs` (`automation_id`,`occurrence_key`,`status`);--> statement-breakpoint
+CREATE INDEX `automation_runs_automation` ON `automation_runs` (`automation_id`,`fired_at`);--> statement-breakpoint
+CREATE INDEX `automation_runs_fired` ON `automation_runs` (`fired_at`);--> statement-breakpoint
 CREATE TABLE `automations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -158,3 +158,12 @@ export function listOneOffTasksWithReminder(
     orderBy: [asc(tasks.dueAt)],
   });
 }
+
+export async function listTasksDoneSince(
+  db: DatabaseHandle,
+  date: LocalDate,
+): Promise<TaskListItem[]> {
+  const where = gte(tasks.completedAt, toInstant(date));
+  const closedTasks = await listTasks(db, { where, orderBy: [desc(tasks.completedAt)] });
+  return closedTasks.filter(({ status }) => status === 'done');
+}

@@ -15,6 +15,7 @@ export const automations = sqliteTable('automations', {
   activeFrom: text().notNull(),
 });
 
+/** Runs are never deleted, so their indexes and queries omit `deletedAt`. */
 export const automationRuns = sqliteTable(
   'automation_runs',
   {
@@ -24,9 +25,11 @@ export const automationRuns = sqliteTable(
     firedAt: text().notNull(),
     status: text().$type<AutomationRun['status']>().notNull(),
     message: text().notNull(),
+    outputs: createJsonColumn<AutomationRun['outputs']>(),
   },
   (table) => [
-    index('automation_runs_occurrence').on(table.automationId, table.occurrenceKey),
-    index('automation_runs_fired').on(table.deletedAt, table.firedAt),
+    index('automation_runs_occurrence').on(table.automationId, table.occurrenceKey, table.status),
+    index('automation_runs_automation').on(table.automationId, table.firedAt),
+    index('automation_runs_fired').on(table.firedAt),
   ],
 );

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { transactionTypeSchema } from '../finance/transaction';
 import { prioritySchema } from '../planner/task';
 import {
+  currencySchema,
   localDateTimeSchema,
   localTimeSchema,
   longTextSchema,
@@ -14,8 +15,8 @@ import {
   type RecordMetadata,
 } from '../records/fieldSchemas';
 
-const MAX_CONDITION_COUNT = 20;
-const MAX_ACTION_COUNT = 20;
+export const MAX_CONDITION_COUNT = 20;
+export const MAX_ACTION_COUNT = 20;
 
 const triggerSchema = z.discriminatedUnion('type', [
   z.object({
@@ -30,11 +31,13 @@ const triggerSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('habit_missed') }),
 ]);
 
-/** `field` is a field name of the event's record, such as `amountMinor` or `categoryId`. */
+/** conditions.ts lists the fields and operators of each trigger. */
 const conditionSchema = z.object({
   field: z.string(),
   operator: z.string(),
   value: z.union([z.string(), z.number()]),
+  /** The currency of an amount. Transactions in any other currency do not match. */
+  currency: currencySchema.optional(),
 });
 
 const actionSchema = z.discriminatedUnion('type', [
@@ -81,5 +84,10 @@ export const automationFieldsSchema = z.object({
   activeFrom: localDateTimeSchema,
 });
 
+export type Trigger = z.output<typeof triggerSchema>;
+export type TriggerType = Trigger['type'];
+export type ScheduleTrigger = Extract<Trigger, { type: 'schedule' }>;
+export type Condition = z.output<typeof conditionSchema>;
+export type Action = z.output<typeof actionSchema>;
 export type AutomationFields = z.output<typeof automationFieldsSchema>;
 export type Automation = RecordMetadata & AutomationFields;

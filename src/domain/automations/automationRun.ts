@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { deriveId } from '../ids';
 import { instantSchema, type RecordMetadata } from '../records/fieldSchemas';
+
+const runOutputSchema = z.object({ type: z.enum(['transaction', 'task', 'note']), id: z.string() });
 
 export const automationRunFieldsSchema = z.object({
   automationId: z.string(),
@@ -8,7 +11,18 @@ export const automationRunFieldsSchema = z.object({
   firedAt: instantSchema,
   status: z.enum(['success', 'skipped', 'failed']),
   message: z.string().default(''),
+  /** The records that the run created. */
+  outputs: z.array(runOutputSchema).default([]),
 });
 
-export type AutomationRunFields = z.output<typeof automationRunFieldsSchema>;
+export type RunOutput = z.output<typeof runOutputSchema>;
+type AutomationRunFields = z.output<typeof automationRunFieldsSchema>;
 export type AutomationRun = RecordMetadata & AutomationRunFields;
+
+export function getRunId({
+  automationId,
+  occurrenceKey,
+  status,
+}: Pick<AutomationRunFields, 'automationId' | 'occurrenceKey' | 'status'>): string {
+  return deriveId('automation_run', automationId, occurrenceKey, status);
+}

@@ -31,7 +31,10 @@ export const localTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time
 export const localDateTimeSchema = z.iso
   .datetime({ local: true, precision: -1, error: 'Choose a date and time' })
   .length('YYYY-MM-DDTHH:mm'.length, 'Choose a date and time');
-export const instantSchema = z.iso.datetime();
+/** Instants are compared as text, so each is normalized to UTC with milliseconds. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((instant) => new Date(instant).toISOString());
 
 export const referenceSchema = z.string().min(1).nullable().default(null);
 export const colorSchema = z.enum(PALETTE_NAMES);

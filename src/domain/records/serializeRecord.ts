@@ -10,14 +10,11 @@ import {
   type RecordType,
 } from './recordTypes';
 
-// Timestamps are compared as text, so each is normalized to millisecond precision.
-const timestampSchema = instantSchema.transform((instant) => new Date(instant).toISOString());
-
 const envelopeSchema = z.object({
   id: z.uuid(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-  deletedAt: timestampSchema.nullable().default(null),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable().default(null),
   userId: z.string().nullable().default(null),
 });
 

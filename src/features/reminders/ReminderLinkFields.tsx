@@ -4,13 +4,12 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 
 import { ClearableRow } from '@/components/forms/ClearableRow';
 import type { ValidatedForm } from '@/components/forms/useValidatedForm';
-import { getHabitIcon } from '@/components/planner/habitIcons';
+import { useHabitPicker } from '@/components/planner/useHabitPicker';
 import { useTaskPicker } from '@/components/planner/useTaskPicker';
-import { useOptionPicker } from '@/components/sheets/useOptionPicker';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/SectionHeader';
 import type { ReminderFields } from '@/domain/planner/reminder';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/useRecords';
 
 export function ReminderLinkFields({
   form: { values, setValues },
@@ -19,11 +18,10 @@ export function ReminderLinkFields({
 }) {
   const { navigate } = useNavigation();
   const pickTask = useTaskPicker();
-  const pickOption = useOptionPicker();
+  const pickHabit = useHabitPicker();
   const { linkedType, linkedId } = values;
-  const { data: habits = [] } = useRecords('habit');
   const task = useRecord('task', linkedType === 'task' ? linkedId : null).data;
-  const habit = habits.find(({ id }) => id === linkedId);
+  const habit = useRecord('habit', linkedType === 'habit' ? linkedId : null).data;
   const clearLink = () => setValues({ linkedType: 'none', linkedId: null });
 
   async function linkTask() {
@@ -32,19 +30,7 @@ export function ReminderLinkFields({
   }
 
   async function linkHabit() {
-    const habitId = await pickOption({
-      title: 'Choose a habit',
-      emptyHint: 'Add a habit in the Habits tab first.',
-      options: habits
-        .filter(({ archived }) => !archived)
-        .map(({ id, name, icon }) => ({
-          value: id,
-          label: name,
-          icon: getHabitIcon(icon),
-          color: 'green' as const,
-        })),
-      selectedValue: habit?.id,
-    });
+    const habitId = await pickHabit(linkedId);
     if (habitId) setValues({ linkedType: 'habit', linkedId: habitId });
   }
 
@@ -58,7 +44,7 @@ export function ReminderLinkFields({
   };
 
   return (
-    <Section title="Linked to" action={openTaskAction ?? openHabitAction}>
+    <Section title="Linked to" action={openTaskAction ?? openHabitAction ?? undefined}>
       <RowGroup>
         <ClearableRow
           icon={SquareCheck}

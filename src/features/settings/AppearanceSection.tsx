@@ -3,6 +3,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { View } from 'react-native';
 
 import { ColorField } from '@/components/forms/ColorField';
+import { OptionPickerRow } from '@/components/forms/OptionPickerRow';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionHeader';
@@ -10,8 +11,6 @@ import { ACCENT_NAMES } from '@/domain/palette';
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { SPACING } from '@/theme';
-
-import { OptionSettingRow } from './OptionSettingRow';
 
 const INLINE_SWATCHES_WIDTH = 216;
 const THEME_OPTIONS = [
@@ -37,7 +36,7 @@ export function AppearanceSection() {
   return (
     <Section title="Appearance">
       <RowGroup>
-        <OptionSettingRow
+        <OptionPickerRow
           icon={SunMoon}
           title="Theme"
           options={THEME_OPTIONS}

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Workflow from 'lucide-react-native/icons/workflow';
 
+import { OptionPickerRow } from '@/components/forms/OptionPickerRow';
 import { RowGroup } from '@/components/ui/Card';
 import { ScrollContent, StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +11,6 @@ import { VIEWS_BY_MODULE } from '@/domain/settings';
 import { useRunCommand } from '@/hooks/useCommand';
 import { useSettings } from '@/hooks/useSettings';
 import { updateSettingsGroup } from '@/services/settings';
-
-import { OptionSettingRow } from './OptionSettingRow';
 
 const MODULES = [
   { key: 'productivity', title: 'Productivity', icon: CalendarCheck },
@@ -38,7 +37,7 @@ export function DefaultViewsScreen() {
         <Text color="textSecondary">Choose what each part of Tessera opens on.</Text>
         <RowGroup>
           {MODULES.map(({ key, title, icon }) => (
-            <OptionSettingRow
+            <OptionPickerRow
               key={key}
               icon={icon}
               title={title}

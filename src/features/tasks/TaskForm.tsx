@@ -2,19 +2,17 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Folder from 'lucide-react-native/icons/folder';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { FormBody } from '@/components/forms/FormBody';
 import { useEditorForm } from '@/components/forms/useEditorForm';
-import { useProjectPicker } from '@/components/planner/useProjectPicker';
+import { ProjectRow } from '@/components/planner/ProjectRow';
 import { useSaveOccurrence } from '@/components/planner/useSaveOccurrence';
 import { useTaskActions } from '@/components/planner/useTaskActions';
 import { useActionMenu } from '@/components/sheets/useActionMenu';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { StackScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -32,7 +30,6 @@ import { quoteTitle } from '@/domain/text';
 import type { LocalDate } from '@/domain/time/localTime';
 import { useToday } from '@/hooks/useClock';
 import { useExecuteCommand, useRunCommand } from '@/hooks/useCommand';
-import { useRecord } from '@/hooks/useRecords';
 import { createTask, saveTaskWithStatus } from '@/services/planner/tasks';
 
 import { TaskScheduleFields } from './TaskScheduleFields';
@@ -48,7 +45,6 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
   const execute = useExecuteCommand();
   const runCommand = useRunCommand();
   const saveOccurrence = useSaveOccurrence();
-  const pickProject = useProjectPicker();
   const showMenu = useActionMenu();
   const { requestDeleteTask } = useTaskActions();
 
@@ -62,7 +58,6 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
         : execute((tx) => createTask(tx, fields), { undoMessage: 'Task added' }),
   });
   const { values, setValues, closeEditor } = form;
-  const project = useRecord('project', values.projectId).data;
   const isOpen = values.status === 'open';
 
   async function changeStatus(status: Task['status']) {
@@ -100,11 +95,6 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
     if (task && (await requestDeleteTask(task, occurrenceDate))) closeEditor();
   }
 
-  async function changeProject() {
-    const projectId = await pickProject(values.projectId);
-    if (projectId !== undefined) setValues({ projectId });
-  }
-
   return (
     <StackScreen
       title={task ? 'Task' : 'New task'}
@@ -138,12 +128,9 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
           />
         </Section>
         <RowGroup>
-          <Row
-            icon={Folder}
-            title="Project"
-            value={project?.name ?? 'None'}
-            hasChevron
-            onPress={changeProject}
+          <ProjectRow
+            projectId={values.projectId}
+            onChange={(projectId) => setValues({ projectId })}
           />
           {task && <TaskTimerRow taskId={task.id} />}
         </RowGroup>

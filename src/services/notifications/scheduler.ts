@@ -1,7 +1,6 @@
 import { getSettings } from '@/database/repositories/settingsRepository';
 import type { ChangeTopic } from '@/database/types';
 import type { Unsubscribe } from '@/domain/emitter';
-import { createMutex } from '@/domain/mutex';
 import {
   selectPendingNotifications,
   type PlannedNotification,
@@ -9,8 +8,14 @@ import {
 import type { NotificationChannel } from '@/domain/settings';
 import { toLocalDate, toLocalDateTime } from '@/domain/time/localTime';
 
+import {
+  listAutomationNotifications,
+  listNotifyingAutomations,
+  storeScheduledTargets,
+} from '../automations/automationNotifications';
+import { coalesceCalls } from '../coalesceCalls';
 import type { CoreServices } from '../coreServices';
-import { logError } from '../logError';
+import { executeCommand } from '../executeCommand';
 import type { NotificationSource } from './notificationSource';
 import { requestPermissionOnce } from './permission';
 import {
@@ -26,6 +31,7 @@ const SOURCES: { channel: NotificationChannel; topics: ChangeTopic[]; list: Noti
     { channel: 'tasks', topics: ['task'], list: listTaskNotifications },
     { channel: 'habits', topics: ['habit', 'habit_check'], list: listHabitNotifications },
     { channel: 'timers', topics: ['timer_session'], list: listTimerNotifications },
+    { channel: 'automations', topics: ['automation'], list: listAutomationNotifications },
   ];
 const WATCHED_TOPICS: ChangeTopic[] = ['settings', ...SOURCES.flatMap(({ topics }) => topics)];
 
@@ -52,7 +58,9 @@ export async function reconcileNotifications(
 ): Promise<void> {
   const { notifier, clock } = services.adapters;
   const planned = await planNotifications(services);
-  if (canPrompt && planned.length > 0) await requestPermissionOnce(services);
+  const needsPermission =
+    planned.length > 0 || (await listNotifyingAutomations(services.database.reader)).length > 0;
+  if (canPrompt && needsPermission) await requestPermissionOnce(services);
 
   const plannedIds = new Set(planned.map(({ id }) => id));
   const pendingIds = new Set(await notifier.listPendingIds());
@@ -65,22 +73,15 @@ export async function reconcileNotifications(
     if (pendingIds.has(notification.id) || fireAt <= clock.getNow()) continue;
     await notifier.scheduleNotification(notification, fireAt);
   }
+  const targets = planned.map(({ target }) => target);
+  await executeCommand(services, (tx) => storeScheduledTargets(tx, targets));
 }
 
 /** Reconciles now, on every resume, and after each commit that can affect a notification. */
 export function startNotificationScheduler(services: CoreServices): Unsubscribe {
-  const runExclusive = createMutex();
-  let isQueued = false;
-
-  function queueReconciliation() {
-    if (isQueued) return;
-    isQueued = true;
-    runExclusive(() => {
-      isQueued = false;
-      return reconcileNotifications(services, { canPrompt: true });
-    }).catch((error) => logError('Scheduling notifications', error));
-  }
-
+  const queueReconciliation = coalesceCalls('Scheduling notifications', () =>
+    reconcileNotifications(services, { canPrompt: true }),
+  );
   const subscriptions = [
     services.database.subscribe((topics) => {
       if (WATCHED_TOPICS.some((topic) => topics.has(topic))) queueReconciliation();

@@ -1,6 +1,6 @@
-import { useOptionPicker, type PickerOption } from '@/components/sheets/useOptionPicker';
-import type { IconComponent } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
+import { useOptionPicker, type PickerOption } from '../sheets/useOptionPicker';
+import type { IconComponent } from '../ui/Icon';
+import { Row } from '../ui/Row';
 
 type Props<Value> = {
   icon: IconComponent;
@@ -10,7 +10,7 @@ type Props<Value> = {
   onChange(value: Value): void;
 };
 
-export function OptionSettingRow<Value>({ icon, title, options, value, onChange }: Props<Value>) {
+export function OptionPickerRow<Value>({ icon, title, options, value, onChange }: Props<Value>) {
   const pickOption = useOptionPicker();
 
   async function changeValue() {
