@@ -58,7 +58,7 @@ test('calendar tray and sheets', async ({ page }) => {
   await tapButton(page, 'Filter calendar');
   await captureScreen(page, 'calendar-filters');
   await dismissSheet();
-  await getItem(page, '\\d+ more,').first().tap();
+  await getItem(page, '\\d+ more,').nth(1).tap();
   await captureScreen(page, 'calendar-overflow');
   await getItem(page, 'Actions for').first().tap();
   await captureScreen(page, 'calendar-item-menu');

@@ -28,10 +28,17 @@ function preventScrollDuringDrag(): void {
 
 /** A browser clicks at the end of a long press, which would dismiss the menu that it opened. */
 function preventClickAfterDrag(): void {
-  let wasDragging = false;
-  document.addEventListener('pointerup', () => (wasDragging = isDragging()), { capture: true });
+  // The preview stays until a drop is saved, and a tap that begins in that time needs its click.
+  let hadPreviewAtStart = false;
+  let isEndingDrag = false;
+  document.addEventListener('pointerdown', () => (hadPreviewAtStart = isDragging()), true);
+  document.addEventListener(
+    'pointerup',
+    () => (isEndingDrag = !hadPreviewAtStart && isDragging()),
+    true,
+  );
   document.addEventListener('touchend', (event) => {
-    if (wasDragging && event.cancelable) event.preventDefault();
+    if (isEndingDrag && event.cancelable) event.preventDefault();
   });
 }
 

@@ -35,7 +35,7 @@ export async function seedCrowdedDay(tx: WriteTransaction): Promise<void> {
     type: 'income',
     amountMinor: 99_999_999_999_900,
     accountId: account.id,
-    occurredAt: combineDateTime(tx.today, '09:20'),
+    occurredAt: combineDateTime(tx.today, '10:30'),
     note: 'House sale',
   });
 }
