@@ -1,7 +1,8 @@
 import { listRecords } from '@/database/readRecords';
 import { listTransactions } from '@/database/repositories/transactionRepository';
-import { insertGeneratedRecord, updateRecord } from '@/database/write/writeRecords';
-import { deriveId } from '@/domain/ids';
+import { updateRecord } from '@/database/write/writeRecords';
+import { createAutomation } from '@/services/automations/automations';
+import { runCatchUp } from '@/services/automations/catchUp';
 import { removeCategories } from '@/services/finance/categoryRemoval';
 import { createTransaction } from '@/services/finance/transactions';
 import { completeTask, createTask } from '@/services/planner/tasks';
@@ -24,26 +25,30 @@ async function expectOnBothDevices(readValue, expectedValue) {
     expect(await readValue(device)).toMatchObject(expectedValue);
 }
 
-async function generateSalary(tx) {
-  const run = { automationId: deriveId('salary'), occurrenceKey: '2027-03-01', status: 'success' };
-  const salary = {
-    type: 'income',
-    amountMinor: 180_000,
-    accountId: account.id,
-    occurredAt: '2027-03-01T09:00',
-  };
-  await insertGeneratedRecord(
-    tx,
-    'automation_run',
-    { ...run, firedAt: tx.now },
-    deriveId(...Object.values(run)),
-  );
-  return insertGeneratedRecord(
-    tx,
-    'transaction',
-    salary,
-    deriveId(run.automationId, run.occurrenceKey, 0),
-  );
+async function createSharedSalaryAutomation() {
+  await first.execute(createAutomation, {
+    name: 'Salary',
+    trigger: { type: 'schedule', frequency: 'monthly', dayOfMonth: 1, time: '09:00' },
+    actions: [
+      {
+        type: 'create_transaction',
+        transactionType: 'income',
+        amountMinor: 180_000,
+        accountId: account.id,
+      },
+    ],
+  });
+  await syncInOrder(first, second);
+}
+
+async function runSalaryOffline(device, localNow) {
+  device.adapters.clock.setLocalTime(localNow);
+  await device.adapters.connectivity.setConnected(false);
+  await runCatchUp(device);
+  await device.adapters.connectivity.setConnected(true);
+  const [salary] = await listRecords(device.db, 'transaction');
+  expect(salary).toMatchObject({ amountMinor: 180_000 });
+  return salary;
 }
 
 describe('two offline devices', () => {
@@ -52,11 +57,10 @@ describe('two offline devices', () => {
     async (firstToSync) => {
       const [editingDevice, otherDevice] =
         firstToSync === 'editing' ? [first, second] : [second, first];
-      editingDevice.adapters.clock.setLocalTime('2027-03-01T09:00');
-      const salary = await editingDevice.execute(generateSalary);
+      await createSharedSalaryAutomation();
+      const salary = await runSalaryOffline(editingDevice, '2027-04-01T09:00');
       await editingDevice.execute(updateRecord, 'transaction', salary.id, { amountMinor: 185_000 });
-      otherDevice.adapters.clock.setLocalTime('2027-03-02T09:00');
-      await otherDevice.execute(generateSalary);
+      await runSalaryOffline(otherDevice, '2027-04-02T09:00');
 
       await expectOnBothDevices(
         ({ db }) => listRecords(db, 'transaction'),

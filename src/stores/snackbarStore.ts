@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { defineStore } from './defineStore';
 
 type Snackbar = { message: string; action?: { label: string; onPress(): void } };
@@ -27,4 +29,10 @@ export const useSnackbarStore = defineStore<SnackbarState>((set, get) => ({
 
 export function useShowSnackbar() {
   return useSnackbarStore((state) => state.showSnackbar);
+}
+
+/** For a sheet or form, whose controls an earlier action's snackbar would cover. */
+export function useHideSnackbarOnMount(): void {
+  const hideSnackbar = useSnackbarStore((state) => state.hideSnackbar);
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { RootStackParams } from '@/navigation/types';
+import { useHideSnackbarOnMount } from '@/stores/snackbarStore';
 
 import { useValidatedForm, type FormOptions, type ValidatedForm } from './useValidatedForm';
 import { useConfirm } from '../sheets/useConfirm';
@@ -25,6 +26,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isClosingRef = useRef(false);
+  useHideSnackbarOnMount();
 
   function popScreens(screenCount: number) {
     if (isClosingRef.current) return;

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useSheetStore, type SheetEntry } from '@/stores/sheetStore';
+import { useHideSnackbarOnMount } from '@/stores/snackbarStore';
 import { createStyles, DURATION_MS, RADIUS, SPACING } from '@/theme';
 
 const BACKDROP_OPACITY = 0.6;
@@ -52,6 +53,7 @@ function PresentedSheet({ entry, isTop }: { entry: SheetEntry; isTop: boolean })
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => state.height);
   useBackHandler(isTop, dismiss);
+  useHideSnackbarOnMount();
 
   useEffect(() => {
     if (!isClosing) return undefined;

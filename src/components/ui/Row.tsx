@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
   leadingControl: { paddingLeft: SPACING.xs },
   trailingControl: { paddingRight: SPACING.xs, flexDirection: 'row', alignItems: 'center' },
   labels: { flexGrow: 1, flexShrink: 1 },
-  labelsBeforeValue: { flexShrink: 0, maxWidth: '62%' },
+  labelsBeforeValue: { flexShrink: 0, maxWidth: '55%' },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

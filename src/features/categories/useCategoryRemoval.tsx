@@ -6,7 +6,6 @@ import { describeCategories } from '@/domain/finance/removalPlan';
 import { useRunCommand } from '@/hooks/useCommand';
 import { removeCategories } from '@/services/finance/categoryRemoval';
 import { useShowSheet } from '@/stores/sheetStore';
-import { useSnackbarStore } from '@/stores/snackbarStore';
 
 import { DeleteSheet } from './DeleteSheet';
 import { MergeSheet } from './MergeSheet';
@@ -18,8 +17,6 @@ export function useCategoryRemoval(tree: CategoryTree) {
   const pickCategory = useCategoryPicker();
   const runCommand = useRunCommand();
   const { runChange } = useCategoryCommand();
-  // An earlier change's snackbar would cover the buttons of a preview sheet.
-  const hideSnackbar = useSnackbarStore((state) => state.hideSnackbar);
 
   async function applyRemoval(removal: CategoryRemoval | undefined): Promise<boolean> {
     if (removal) await runChange((tx) => removeCategories(tx, removal));
@@ -27,7 +24,6 @@ export function useCategoryRemoval(tree: CategoryTree) {
   }
 
   async function requestMerge(sources: readonly CategoryNode[]): Promise<boolean> {
-    hideSnackbar();
     const selectedIds = sources.map(({ id }) => id);
     // The target may be one of several selected categories. The others then merge into it.
     const getSourceIds = (targetId: string) => selectedIds.filter((id) => id !== targetId);
@@ -51,7 +47,6 @@ export function useCategoryRemoval(tree: CategoryTree) {
   }
 
   async function requestDelete(sources: readonly CategoryNode[]): Promise<boolean> {
-    hideSnackbar();
     const sourceIds = sources.map(({ id }) => id);
     const usage = await runCommand((tx) =>
       Promise.all(sourceIds.map((id) => isCategoryUsed(tx.db, id))),

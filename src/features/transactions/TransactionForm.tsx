@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -14,7 +13,6 @@ import { HStack, VStack } from '@/components/ui/Stack';
 import { TRANSACTION_TYPE_OPTIONS, type TransactionType } from '@/domain/finance/transaction';
 import { useRunCommand } from '@/hooks/useCommand';
 import { deleteTransactions } from '@/services/finance/transactions';
-import { useSnackbarStore } from '@/stores/snackbarStore';
 import { SPACING } from '@/theme';
 
 import { AmountDisplay } from './AmountDisplay';
@@ -38,10 +36,6 @@ export function TransactionForm(options: TransactionFormOptions) {
     onChange: (amountText: string) => setValues({ amountText }),
   };
   const title = baseline ? 'Transaction' : 'New transaction';
-
-  // The previous transaction's snackbar would put its Undo button on top of the keypad.
-  const hideSnackbar = useSnackbarStore((state) => state.hideSnackbar);
-  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   function changeType(type: TransactionType) {
     if (type === values.type) return;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useId } from 'react';
 import { z } from 'zod';
 
 import { AmountField } from '@/components/finance/AmountField';
@@ -14,11 +15,17 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRadioGroup } from '@/components/ui/ChipRadioGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { HStack, VStack } from '@/components/ui/Stack';
+import { setDeviceValue } from '@/database/deviceValues';
+import {
+  findDefaultAccount,
+  LAST_ACCOUNT_ID,
+  listAccounts,
+} from '@/database/repositories/accountRepository';
 import type { Account } from '@/domain/finance/account';
 import { parseAmountField } from '@/domain/money/parseAmountField';
 import { useLocalNow } from '@/hooks/useClock';
 import { useExecuteCommand } from '@/hooks/useCommand';
-import { useAccounts } from '@/hooks/useFinance';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecords';
 import { createTransaction } from '@/services/finance/transactions';
@@ -72,9 +79,13 @@ function TransactionFields({ accounts, defaultAccount, text, onChangeText, onClo
     schema,
     defaultValues,
     onSubmit: (input) =>
-      execute((tx) => createTransaction(tx, input), { undoMessage: 'Transaction added' }).then(
-        onClose,
-      ),
+      execute(
+        async (tx) => {
+          await setDeviceValue(tx, LAST_ACCOUNT_ID, input.accountId);
+          return createTransaction(tx, input);
+        },
+        { undoMessage: 'Transaction added' },
+      ).then(onClose),
   });
   const { amountText, ...fields } = form.values;
   const account = getAccount(fields.accountId);
@@ -143,6 +154,15 @@ function TransactionFields({ accounts, defaultAccount, text, onChangeText, onClo
 
 export function QuickTransactionForm(props: QuickFormProps) {
   const { navigate } = useNavigation();
+  const query = useDatabaseQuery({
+    // A key per mount, because the form reads its default account only once.
+    key: ['quickAddAccounts', useId()],
+    topics: ['account'],
+    read: async (db) => ({
+      accounts: await listAccounts(db),
+      defaultAccount: await findDefaultAccount(db),
+    }),
+  });
 
   function addAccount() {
     props.onClose();
@@ -150,10 +170,9 @@ export function QuickTransactionForm(props: QuickFormProps) {
   }
 
   return (
-    <QueryView query={useAccounts()} isInline>
-      {(accounts) => {
-        const defaultAccount = accounts.find(({ archived }) => !archived);
-        return defaultAccount ? (
+    <QueryView query={query} isInline>
+      {({ accounts, defaultAccount }) =>
+        defaultAccount ? (
           <TransactionFields {...props} accounts={accounts} defaultAccount={defaultAccount} />
         ) : (
           <>
@@ -165,8 +184,8 @@ export function QuickTransactionForm(props: QuickFormProps) {
             />
             <Button label="Add account" onPress={addAccount} />
           </>
-        );
-      }}
+        )
+      }
     </QueryView>
   );
 }
