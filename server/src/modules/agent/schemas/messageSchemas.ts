@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isSupportedDate } from '../localTime.js';
 import {
   accountTypeSchema,
   currencySchema,
@@ -35,10 +36,7 @@ const draftEnvelopeSchema = z.looseObject({ intent: proposalTypeSchema }).meta({
 
 const contextSchema = z
   .object({
-    now: localDateTimeSchema.refine(
-      (now) => now >= '1970' && now < '3000',
-      'Expected a year from 1970 to 2999',
-    ),
+    now: localDateTimeSchema.refine(isSupportedDate, 'Expected a year from 2000 to 2999'),
     locale: z
       .string()
       .max(64)

@@ -1,0 +1,107 @@
+import { getTimePart, getToday } from '../localTime.js';
+import type { AgentContext } from '../schemas/messageSchemas.js';
+import { extractAccounts } from '../slots/account.js';
+import { listAmounts } from '../slots/amount.js';
+import { findCategory } from '../slots/category.js';
+import { listTerms } from '../slots/recordName.js';
+import { extractRecurrence } from '../slots/recurrence.js';
+import { extractPastMoment } from '../slots/schedule.js';
+import { CREATE_PREFIX, DESIRE, OBLIGATION } from '../text/commonWords.js';
+import type { Message } from '../text/message.js';
+import { definePattern, defineWords } from '../text/pattern.js';
+import { isQuestion, type Intent } from './intent.js';
+import { ACTION_VERB } from './taskWords.js';
+import { parseTransaction, parseTransactionFollowUp } from './transaction/parseTransaction.js';
+import { resolveTransaction } from './transaction/resolveTransaction.js';
+import {
+  EARN_VERB,
+  LOG_VERB,
+  MOVE_VERB,
+  SAVE_VERB,
+  SPEND_VERB,
+  TRANSACTION_NOUN,
+  TRANSFER_VERB,
+  WITHDRAW_VERB,
+} from './transaction/transactionWords.js';
+
+const MAX_TERSE_TERM_COUNT = 5;
+
+const MONEY = defineWords('money, funds, cash');
+const REQUEST_WITHOUT_AMOUNT = definePattern(
+  `^ ${CREATE_PREFIX} (${TRANSACTION_NOUN}|transfer) ($|for|of|from|to|NUMBER)`,
+  `(${TRANSFER_VERB}|${MOVE_VERB}) (some|my|the|of|over)* ${MONEY}`,
+  `${MONEY} (to be)? (moved|transferred|sent)`,
+  `(${TRANSFER_VERB}|${MONEY}) ... (from|between) ... (account|accounts|savings|checking|bank|cash)`,
+  `^ (i|we)? have? just? (got paid|spent (some? money)? on)`,
+);
+const PURCHASE_WITHOUT_AMOUNT = definePattern('^ (i|we)? just? (bought|paid)');
+const MONEY_VERB = definePattern(
+  `${SPEND_VERB}|${EARN_VERB}|${TRANSFER_VERB}|${WITHDRAW_VERB}|${TRANSACTION_NOUN}|refund`,
+  '^ i? spend',
+  '^ i? (got|made) NUMBER WORD? (from|for|back)',
+);
+const ENTRY_VERB = definePattern(
+  `^ (${DESIRE}|${OBLIGATION}|i)? (${LOG_VERB}|${MOVE_VERB}|${SAVE_VERB})`,
+);
+const PAYMENT = definePattern('^ (pay|buy)');
+const OTHER_REQUEST = definePattern(`^ (${DESIRE}|${OBLIGATION}|${ACTION_VERB} (?! NUMBER $))`);
+const OTHER_TOPIC = definePattern(
+  defineWords(
+    'convert, exchange, conversion, limit, points, 401, plus, divided, equals, percent, fraud, fraudulent, declined, list, calendar, playlist',
+  ),
+);
+
+/** Returns what supports reading the message's number as money, or undefined without a number. */
+function findEvidence(message: Message, context: AgentContext) {
+  const [candidate] = listAmounts(message, context);
+  if (!candidate || message.has(OTHER_TOPIC)) return undefined;
+  message.mask(candidate);
+  const { currency, decimal, sign } = candidate.amount;
+  extractRecurrence(message);
+  const { date = '' } = extractPastMoment(message, context);
+  const hasAccount = extractAccounts(message, context).length > 0;
+  const hasMoneyFormat = currency !== undefined || sign !== undefined || /\.\d\d$/.test(decimal);
+  // "Dinner tomorrow 7" is a plan, so a category counts only for today or earlier.
+  const isMoney =
+    hasAccount ||
+    hasMoneyFormat ||
+    (date <= getToday(context) && findCategory(message, context.categories) !== undefined);
+  return { isMoney, hasAccount, termCount: listTerms(message).length };
+}
+
+export const createTransactionIntent: Intent<'create_transaction'> = {
+  type: 'create_transaction',
+
+  isRequested(message, context) {
+    if (message.has(REQUEST_WITHOUT_AMOUNT)) return !message.has(OTHER_TOPIC);
+    if (message.has(MONEY_VERB))
+      return listAmounts(message, context).length > 0 && !message.has(OTHER_TOPIC);
+    return message.has(ENTRY_VERB) && findEvidence(message, context)?.isMoney === true;
+  },
+
+  isImplied(message, context) {
+    if (message.has(PURCHASE_WITHOUT_AMOUNT))
+      return listTerms(message).length <= MAX_TERSE_TERM_COUNT;
+    const isOtherRequest = message.has(OTHER_REQUEST);
+    const isPayment = message.has(PAYMENT);
+    const evidence = findEvidence(message, context);
+    if (!evidence?.isMoney || evidence.termCount > MAX_TERSE_TERM_COUNT) return false;
+    return !isOtherRequest || (isPayment && evidence.hasAccount);
+  },
+
+  parseRequest: (message, context) => parseTransaction(message, context, extractPastMoment),
+
+  parseFollowUp: (message, context, draft) => ({
+    ...parseTransactionFollowUp(message, context, draft),
+    ...extractPastMoment(message, context),
+  }),
+
+  resolveSlots(slots, context) {
+    const details = resolveTransaction(slots, context);
+    if (isQuestion(details)) return details;
+    return {
+      ...details,
+      occurredAt: `${slots.date ?? getToday(context)}T${slots.time ?? getTimePart(context.now)}`,
+    };
+  },
+};
