@@ -6,6 +6,8 @@ export class NetworkError extends Error {
   }
 }
 
+export class TimeoutError extends NetworkError {}
+
 type ApiErrorDetails = { status: number; code?: string; message?: string; retryAfterMs?: number };
 
 /** A response with an error status. `code` is undefined when a proxy produced it. */

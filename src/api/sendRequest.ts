@@ -1,6 +1,6 @@
 import type { Client } from 'openapi-fetch';
 
-import { ApiError, NetworkError } from './apiErrors';
+import { ApiError, NetworkError, TimeoutError } from './apiErrors';
 import type { components, paths } from './schema';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -28,7 +28,7 @@ export async function sendRequest<Data>(
     headers: accessToken === undefined ? {} : { Authorization: `Bearer ${accessToken}` },
   })
     .catch((cause) => {
-      throw new NetworkError(cause);
+      throw controller.signal.aborted ? new TimeoutError(cause) : new NetworkError(cause);
     })
     .finally(() => clearTimeout(timeout));
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AiCenterScreen } from '@/features/agent/AiCenterScreen';
 import { useSettings } from '@/hooks/useSettings';
 
 import { AUTOMATION_TABS } from './areas/automation';
@@ -23,7 +24,12 @@ function FinanceTab() {
 }
 
 function AiCenterTab() {
-  return <MainHeader title="AI Center" />;
+  return (
+    <>
+      <MainHeader title="AI Center" />
+      <AiCenterScreen />
+    </>
+  );
 }
 
 function AutomationTab() {

@@ -1,13 +1,16 @@
 CREATE TABLE `agent_messages` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`created_at` text NOT NULL,
 	`role` text NOT NULL,
 	`text` text NOT NULL,
 	`proposal` text,
-	`proposal_status` text
+	`proposal_status` text,
+	`record_id` text,
+	`query` text,
+	`draft` text,
+	`suggestions` text
 );
 --> statement-breakpoint
-CREATE INDEX `agent_messages_created` ON `agent_messages` (`created_at`);--> statement-breakpoint
 CREATE TABLE `automation_runs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
