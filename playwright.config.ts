@@ -43,6 +43,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
     {
       name: 'screenshots',
       testMatch: '*.screens.ts',

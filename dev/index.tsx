@@ -14,7 +14,7 @@ const options = readPreviewOptions();
 const adapters = createPreviewAdapters(options);
 // An empty `?api=` previews a build without a server.
 const api = createApi({ baseUrl: options.apiUrl || null });
-const seeding = seedPreview({ adapters, api }, options.seed);
+const seeding = seedPreview({ adapters, api }, options);
 
 function SeededApp() {
   use(seeding);

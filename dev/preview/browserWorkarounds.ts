@@ -45,8 +45,10 @@ function preventClickAfterDrag(): void {
 /** A browser scrolls a view with `overflow: hidden` to reveal an element. A phone only clips it. */
 function preventScrollOfClippedViews(): void {
   function resetScroll({ target }: Event) {
-    if (!(target instanceof HTMLDivElement) || target.scrollLeft === 0) return;
-    if (getComputedStyle(target).overflowX === 'hidden') target.scrollLeft = 0;
+    if (!(target instanceof HTMLDivElement) || target.scrollLeft + target.scrollTop === 0) return;
+    const { overflowX, overflowY } = getComputedStyle(target);
+    if (overflowX === 'hidden') target.scrollLeft = 0;
+    if (overflowY === 'hidden') target.scrollTop = 0;
   }
   document.addEventListener('scroll', resetScroll, { capture: true });
 }

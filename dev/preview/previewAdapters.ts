@@ -1,12 +1,12 @@
 import { createEmitter } from '@/domain/emitter';
 import { clipboard } from '@/platform/expo/clipboard';
 import { localization } from '@/platform/expo/localization';
-import { createSqlExecutor } from '@/platform/expo/sqlExecutor';
 import type { DeviceAuthenticator, PlatformAdapters, TokenStore } from '@/platform/types';
 
 import { previewFileAccess } from './previewFileAccess';
 import { createPreviewNotifier } from './previewNotifier';
 import type { PreviewOptions } from './previewOptions';
+import { createPreviewSqlExecutor } from './previewSqlExecutor';
 import { showSystemPanel } from './systemPanel';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { FakeTimeControl } from '../fakes/FakeTimeControl';
@@ -31,7 +31,7 @@ const deviceAuthenticator: DeviceAuthenticator = {
 };
 
 export function createPreviewAdapters(options: PreviewOptions): PlatformAdapters {
-  const fakes = createFakeAdapters(createSqlExecutor());
+  const fakes = createFakeAdapters(createPreviewSqlExecutor());
   const { appLifecycle } = fakes;
   document.addEventListener('visibilitychange', () =>
     appLifecycle.emit(document.hidden ? 'background' : 'active'),

@@ -1,5 +1,6 @@
 export type PreviewOptions = {
   seed: string | null;
+  randomSeed: number;
   apiUrl: string;
   areNotificationsDenied: boolean;
 };
@@ -14,6 +15,7 @@ function readParameter(name: string): string | null {
 export function readPreviewOptions(): PreviewOptions {
   return {
     seed: new URLSearchParams(location.search).get('seed'),
+    randomSeed: Number(readParameter('random') ?? 1),
     apiUrl:
       readParameter('api') ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:3000`,
     areNotificationsDenied: readParameter('notifications') === 'denied',

@@ -4,6 +4,7 @@ import type { AppDependencies } from '@/services/coreServices';
 import { executeCommand } from '@/services/executeCommand';
 import { completeWelcome } from '@/services/firstLaunch';
 
+import type { PreviewOptions } from './previewOptions';
 import { SEEDS } from '../seed/seeds';
 
 const IS_SEEDED = { key: 'previewIsSeeded', defaultValue: false };
@@ -11,7 +12,7 @@ const IS_SEEDED = { key: 'previewIsSeeded', defaultValue: false };
 /** Runs the named seed, once per database, and skips the welcome. */
 export async function seedPreview(
   dependencies: AppDependencies,
-  seedName: string | null,
+  { seed: seedName, randomSeed }: PreviewOptions,
 ): Promise<void> {
   if (seedName === null) return;
   const seed = SEEDS[seedName];
@@ -20,7 +21,7 @@ export async function seedPreview(
   }
   await executeCommand(await getAppServices(dependencies), async (tx) => {
     if (await getDeviceValue(tx.db, IS_SEEDED)) return;
-    await seed(tx);
+    await seed(tx, randomSeed);
     await completeWelcome(tx);
     await setDeviceValue(tx, IS_SEEDED, true);
   });

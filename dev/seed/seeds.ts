@@ -1,5 +1,4 @@
 import type { WriteTransaction } from '@/database/types';
-import type { Command } from '@/services/executeCommand';
 
 import { seedAutomationDemo } from './automationDemo';
 import { seedCrowdedDay } from './crowdedDay';
@@ -28,10 +27,10 @@ export async function seedHistory(
 }
 
 /** The values of the preview's `?seed=` parameter. */
-export const SEEDS: Record<string, Command<void>> = {
+export const SEEDS: Record<string, (tx: WriteTransaction, randomSeed: number) => Promise<void>> = {
   empty: async () => undefined,
   demo: seedDemo,
   crowded: (tx) => seedDemo(tx).then(() => seedCrowdedDay(tx)),
-  year: (tx) => seedHistory(tx, 1),
-  large: (tx) => seedHistory(tx, 10),
+  year: (tx, randomSeed) => seedHistory(tx, 1, randomSeed),
+  large: (tx, randomSeed) => seedHistory(tx, 10, randomSeed),
 };

@@ -6,7 +6,7 @@ type Name = string | RegExp;
 
 /** Wednesday 17 March 2027, 10:20 in Europe/Berlin. */
 const DEFAULT_NOW = '2027-03-17T10:20:00+01:00';
-const LAUNCH_TIMEOUT_MS = 90_000;
+const LAUNCH_TIMEOUT_MS = 300_000;
 
 /** Fails a test whose page throws or logs an error. The browser itself logs failed requests. */
 export const test = baseTest.extend({
@@ -29,18 +29,21 @@ type LaunchOptions = {
   path?: string;
   /** A key of SEEDS, or null for a fresh install. */
   seed?: string | null;
+  /** Varies the generated history of the `year` and `large` seeds. */
+  randomSeed?: number;
   now?: string;
   notifications?: 'denied';
 };
 
 export async function openApp(
   page: Page,
-  { path = '', seed = 'empty', now = DEFAULT_NOW, notifications }: LaunchOptions = {},
+  { path = '', seed = 'empty', randomSeed, now = DEFAULT_NOW, notifications }: LaunchOptions = {},
 ) {
   await page.clock.setSystemTime(now);
   const parameters = new URLSearchParams({
     api: API_URL,
     ...(seed && { seed }),
+    ...(randomSeed && { random: String(randomSeed) }),
     ...(notifications && { notifications }),
   });
   await page.goto(`/${path}?${parameters}`);

@@ -50,8 +50,14 @@ async function expectNoSeriousViolations(page: Page, name: string) {
  * Checks the current screen with axe, and writes screenshots/<name>.<theme>.<width>.png for each
  * variant. `isMidGesture` keeps the viewport, because resizing would cancel the gesture.
  */
-export async function captureScreen(page: Page, name: string, { isMidGesture = false } = {}) {
-  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { isMidGesture = false, isLoading = false } = {},
+) {
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(
+    Number(isLoading),
+  );
   for (const variant of isMidGesture ? VARIANTS.slice(0, 2) : VARIANTS) {
     await applyVariant(page, variant);
     const variantName = `${name}.${variant.colorScheme}.${variant.viewport.width}`;

@@ -31,7 +31,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,3 +1,4 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,7 @@ import type { CalendarItem } from '@/domain/calendar/calendarItem';
 import { isItemMovable } from '@/domain/calendar/itemSchedule';
 import { getTimePart, type LocalDate } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { SIZES, SPACING } from '@/theme';
 
 import { isItemStruckThrough } from './itemAppearance';
@@ -31,7 +33,7 @@ const MAX_TRAILING_AMOUNT_LENGTH = 10;
 
 type Props = { item: CalendarItem; date: LocalDate; actions: ItemActions };
 
-function renderTrailingControl(item: CalendarItem, actions: ItemActions) {
+function renderTrailingControl(item: CalendarItem, actions: ItemActions, isCompact: boolean) {
   if (isItemMovable(item)) {
     return (
       <IconButton
@@ -43,18 +45,15 @@ function renderTrailingControl(item: CalendarItem, actions: ItemActions) {
     );
   }
   if (item.type !== 'habit' || item.isDone || !actions.canToggleItem(item)) return undefined;
-  return (
-    <BadgeButton
-      label="Check in"
-      accessibilityLabel={`Check in ${item.title}`}
-      color="green"
-      onPress={() => actions.toggleItem(item)}
-    />
-  );
+  const label = `Check in ${item.title}`;
+  const buttonProps = { color: 'green', onPress: () => actions.toggleItem(item) } as const;
+  if (isCompact) return <IconButton icon={CirclePlus} label={label} {...buttonProps} />;
+  return <BadgeButton label="Check in" accessibilityLabel={label} {...buttonProps} />;
 }
 
 export function ItemRow({ item, date, actions }: Props) {
   const formatters = useFormatters();
+  const isCompact = useIsCompactWindow();
   const dragSourceStyle = useDragSourceStyle(item);
   const isContinued = item.startAt < date;
   const startTime = formatters.formatTime(isContinued ? '00:00' : getTimePart(item.startAt));
@@ -106,7 +105,7 @@ export function ItemRow({ item, date, actions }: Props) {
         </HStack>
       }
       trailing={!isAmountLong && amountText}
-      trailingControl={renderTrailingControl(item, actions)}
+      trailingControl={renderTrailingControl(item, actions, isCompact)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useId } from 'react';
 import { z } from 'zod';
 
 import { AmountField } from '@/components/finance/AmountField';
@@ -16,22 +15,18 @@ import { ChipRadioGroup } from '@/components/ui/ChipRadioGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { setDeviceValue } from '@/database/deviceValues';
-import {
-  findDefaultAccount,
-  LAST_ACCOUNT_ID,
-  listAccounts,
-} from '@/database/repositories/accountRepository';
+import { LAST_ACCOUNT_ID } from '@/database/repositories/accountRepository';
 import type { Account } from '@/domain/finance/account';
 import { parseAmountField } from '@/domain/money/parseAmountField';
 import { useLocalNow } from '@/hooks/useClock';
 import { useExecuteCommand } from '@/hooks/useCommand';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecord } from '@/hooks/useRecords';
 import { createTransaction } from '@/services/finance/transactions';
 
 import { QuickAddBody, type QuickFormProps } from './QuickAddBody';
 import { QuickTextField } from './QuickTextField';
+import { useQuickAddAccounts } from './useQuickAddAccounts';
 
 const TYPE_OPTIONS = [
   { value: 'expense', label: 'Expense' },
@@ -154,15 +149,7 @@ function TransactionFields({ accounts, defaultAccount, text, onChangeText, onClo
 
 export function QuickTransactionForm(props: QuickFormProps) {
   const { navigate } = useNavigation();
-  const query = useDatabaseQuery({
-    // A key per mount, because the form reads its default account only once.
-    key: ['quickAddAccounts', useId()],
-    topics: ['account'],
-    read: async (db) => ({
-      accounts: await listAccounts(db),
-      defaultAccount: await findDefaultAccount(db),
-    }),
-  });
+  const query = useQuickAddAccounts();
 
   function addAccount() {
     props.onClose();

@@ -12,6 +12,7 @@ import { QuickNoteForm } from './QuickNoteForm';
 import { QuickReminderForm } from './QuickReminderForm';
 import { QuickTaskForm } from './QuickTaskForm';
 import { QuickTransactionForm } from './QuickTransactionForm';
+import { useQuickAddAccounts } from './useQuickAddAccounts';
 
 const FORMS = {
   task: QuickTaskForm,
@@ -67,6 +68,8 @@ function QuickAddSheet({ initialType, onChangeType, onClose }: Props) {
 export function useQuickAdd() {
   const showSheet = useShowSheet();
   const [lastType = LAST_TYPE.defaultValue, setLastType] = useDeviceValue(LAST_TYPE);
+  // Read ahead, so that the sheet opens at its final height instead of with a skeleton.
+  useQuickAddAccounts();
   return () =>
     showSheet((close) => (
       <QuickAddSheet initialType={lastType} onChangeType={setLastType} onClose={close} />
