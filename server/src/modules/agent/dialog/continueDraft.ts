@@ -1,3 +1,4 @@
+import { ACTION_VERB } from '../intents/taskWords.js';
 import type { Draft, Slots } from '../schemas/draftSchema.js';
 import type { AgentContext } from '../schemas/messageSchemas.js';
 import { listExpenseCategories } from '../slots/category.js';
@@ -11,12 +12,17 @@ import { isInquiry } from './speechActs.js';
 const OBJECTION = defineWords(
   'no (?! time|repeat|priority), nope, actually, sorry, oops, wait, hmm, wrong, rather, i meant, i mean, i said, yes but',
 );
-const FIELD = defineWords('amount, date, day, time, account, type, period, length, price');
+const FIELD = defineWords(
+  'amount, date, day, time, account, category, type, period, length, price',
+);
 const CHANGE = `(${defineWords('make, change, set, move, put, switch, do, file')} (it|that|the ${FIELD}) to?|(it|that|the ${FIELD})? should be|(it|that) (was|is)|change to|use|(how|what) about)`;
 
 const CORRECTION = definePattern(`^ (${OBJECTION}|${CHANGE})`, '(instead|actually|sorry) $');
 const LEADING_OBJECTION = definePattern(
   `^ (?! no (need|more|longer|timer|reminder|task|transfer|budget)) ${OBJECTION} (?= WORD)`,
+);
+const OTHER_ACTIVITY = definePattern(
+  `^ ${OBJECTION}+ to? (?! change|update|do) (?= ${ACTION_VERB})`,
 );
 const NEW_COMMAND = definePattern(
   '^ (add|create|new|set|start|log|remind|note|diary|budget|i? spent)',
@@ -105,7 +111,10 @@ function parseChanges(message: Message, context: AgentContext, draft: Draft): Sl
   const title = readTextAfter(message, RENAME);
   if (title) return { title: capitalizeText(title) };
   if (draft.pendingSlot === 'title') return parseTitleAnswer(message.clone(), context, draft);
-  return matchExactName(message, context, draft) ?? parseValues(message, context, draft);
+  const values = matchExactName(message, context, draft) ?? parseValues(message, context, draft);
+  if (values || !['create_task', 'create_reminder'].includes(draft.intent)) return values;
+  const activity = message.clone();
+  return activity.consume(OTHER_ACTIVITY) && parseTitleAnswer(activity, context, draft);
 }
 
 /** Applies "leave that out". Returns undefined for any other message, or for a required slot. */

@@ -14,8 +14,11 @@ const EXAMPLES = [
 const CANCEL_WORD =
   defineWords(`cancel, never mind, forget, forget about, stop, abort, discard, scrap, scratch, drop, delete, undo, leave, skip,
   no, nope, nah, not now, nothing, do not, do not do, do not add, do not save, do not bother, i changed my mind`);
+const DRAFT_NOUN = defineWords(
+  '1, request, proposal, expense, transaction, transfer, task, reminder, note, habit, budget, timer',
+);
 const CANCELLATION = definePattern(
-  `^ (actually|wait|sorry|oops)? (${CANCEL_WORD} (it|that|this)?){1,3} $`,
+  `^ (actually|wait|sorry|oops)? (${CANCEL_WORD} (it|that|this|(that|this|the) ${DRAFT_NOUN})?){1,3} $`,
 );
 const APPROVAL = definePattern(
   `^ ${defineWords('yes, yeah, yep, ok, okay, sure, confirm, correct, do it, go ahead, save it, looks good, sounds good')}{1,3} $`,

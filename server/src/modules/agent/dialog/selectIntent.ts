@@ -7,7 +7,7 @@ import { createBudgetIntent } from '../intents/createBudget.js';
 import { createHabitIntent } from '../intents/createHabit.js';
 import { createNoteIntent } from '../intents/createNote.js';
 import { createProjectIntent } from '../intents/createProject.js';
-import { createReminderIntent } from '../intents/createReminder.js';
+import { createReminderIntent, hasReminderLabel } from '../intents/createReminder.js';
 import { createTaskIntent, hasTaskLabel } from '../intents/createTask.js';
 import { createTransactionIntent } from '../intents/createTransaction.js';
 import type { Intent } from '../intents/intent.js';
@@ -51,7 +51,10 @@ export function findRequestedIntent(
   context: AgentContext,
 ): AnyIntent | undefined {
   if (hasTaskLabel(message)) return createTaskIntent;
-  return Object.values(INTENTS).find((intent) => intent.isRequested(message.clone(), context));
+  const intents = hasReminderLabel(message)
+    ? [createAutomationIntent, createReminderIntent]
+    : Object.values(INTENTS);
+  return intents.find((intent) => intent.isRequested(message.clone(), context));
 }
 
 export function findImpliedIntent(message: Message, context: AgentContext): AnyIntent | undefined {

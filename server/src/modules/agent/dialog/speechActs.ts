@@ -4,10 +4,11 @@ import type { Message } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 
 const OPENER =
-  defineWords(`please, kindly, hey, hi, hello, yo, ok, okay, oh, um, so, well, and, also, now, then, just, tessera,
+  defineWords(`please, kindly, hey, hi, hello, yo, ok, okay, oh, um, ugh, argh, yay, phew, btw, fyi, alright, so, well, and, also, now, then, just, tessera,
   lets, go ahead and, help me, be sure to, make sure to, make sure you, if you could, do me a favor and, quickly`);
 const COURTESY = definePattern(
   `^ (${OPENER}|(can|could|would|will) you|i (want|need|would like) you to) (?= WORD)`,
+  '^ how? (can|could|may|(?<= how) do) (i|we) (?= add|set|create|start|make|log|move|transfer|send|wire|initiate|push|reschedule|postpone|do ... instead|(get|have) a)',
   '(?<= WORD) (please|thanks|thank you|for me|cheers) $',
 );
 
@@ -21,24 +22,26 @@ const DISPLAY_VERB = defineWords(
 const READ_VERB = defineWords(
   'read, check, see, hear, open, repeat, review, get, give, go over, go through, run through',
 );
-const DATA_NOUN = `(${CALENDAR}|${TASK_LIST}|list|events|meetings|appointments|balance|balances|account|accounts|budget|budgets|transactions|spending|streak|details)`;
+const DATA_NOUN = `(${CALENDAR}|${TASK_LIST}|list|events|meetings|appointments|balance|balances|account|accounts|budget|budgets|transaction|transactions|reminder|spending|streak|details)`;
+const STANDING_CONDITION = `(whenever|(every|each|any) time|(when|if) (i ${defineWords('spend, miss, skip, complete, finish, get, receive')}|(a|an|any) (expense|transaction|task)))`;
 const INQUIRY = definePattern(
   `^ (?! how about) (at|on|in|about|for)? ${QUESTION_WORD} (?! time (i|a))`,
   `^ when (${AUXILIARY}|do)`,
-  `^ (?! did (my|the|some|a)|(can|could|may) (i|we) (add|set|make|create|move|transfer|log|(get|have) a)) (?! did (?! i|we|you)|may (?! i)) ${AUXILIARY}`,
+  `^ (?! did (?! i|we|you)|may (?! i)) ${AUXILIARY}`,
   '^ (do|have) (i|we|you)',
+  '^ check (on|if|whether|when)',
   `^ ${DESIRE}? (${DISPLAY_VERB}|know|wonder|find out)`,
-  `^ ${DESIRE}? ${READ_VERB} (?! ... off|a|an|new) ... ${DATA_NOUN}`,
-  '^ (tell|let me (know|see|hear|check)|i wonder) (?! me to|me? (when|whenever|if|every time) i (spend|miss|skip|complete|finish|get))',
-  '^ remind me (what|how much|of (my|the) (schedule|agenda|date))',
+  `^ ${DESIRE}? ${READ_VERB} (?! ... off|a|an|new|me a WORD? budget) ... ${DATA_NOUN}`,
+  `^ (tell|let me (know|see|hear|check)|i wonder) (?! me (to|every|later)|me? ${STANDING_CONDITION})`,
+  '^ remind me of? (what|how much|(my|the) (schedule|agenda|date|tasks|reminders))',
 );
 /** Weaker than INQUIRY, because a note or a reminder may quote a question. */
 const EMBEDDED_INQUIRY = definePattern(
-  'what|how (much|many)|do i have|did i|(tell|show) me|when is',
+  'what|how (much|many)|do i have|did i|is there|know if|(tell|show) me|when is',
 );
 
 const NEGATION = definePattern(
-  '(not|never) (?! (let me)? forget|urgent|important)',
+  '(not|never) (?! (let me)? forget|urgent|important|(want to|let me) spend (more than|over))',
   'no (need|longer)',
   '^ no (?= timer|reminder|task|transfer|budget|more (?! than))',
   'forgot to|almost|nearly (?! NUMBER)',
@@ -51,7 +54,7 @@ const CONTENT_MARKER = definePattern(
 );
 
 const UNSUPPORTED_VERB =
-  defineWords(`delete, remove, erase, clear, wipe, cancel, undo, reverse, revert, discard, get rid of, scrap, trash, unschedule, stop, pause, end (?! of),
+  defineWords(`delete, remove, erase, clear, wipe, cancel, undo, reverse, revert, discard, get rid of, disregard, scrap, trash, unschedule, stop, pause, end (?! of),
   disable, turn off, switch off, dismiss, silence, mute, reset, rename, edit, archive, merge, freeze, uncheck, unmark, reopen, export, skip`);
 const UNSUPPORTED = definePattern(
   `^ (${DESIRE}|${OBLIGATION}|can i)? ${UNSUPPORTED_VERB}`,
@@ -59,7 +62,7 @@ const UNSUPPORTED = definePattern(
   '^ (change|update|move|close) (my|the|that) WORD{0,2} (reminder|habit|transaction|expense|note|account|automation|alarm)',
 );
 const REMOVAL = definePattern(
-  '(and|so|please) (delete|remove|erase|cancel|clear)',
+  '(^ WORD|and|so|please) (delete|remove|erase|cancel|clear)',
   'deleted|removed|erased|cleared|cancelled|canceled',
 );
 

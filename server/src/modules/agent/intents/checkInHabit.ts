@@ -30,6 +30,8 @@ const REQUEST_WORDS = definePattern(
   'off|habit|went|got|hit|already|finally|session|daily|another|again',
   '(NUMBER|a) (km|k|miles|pages|steps|glass|glasses|chapter|chapters)',
 );
+/** "Read" is spelled alike in the past tense and the imperative. */
+const IMPERATIVE_READ = definePattern('^ read');
 const NOT_A_CHECK_IN = definePattern(
   `${EVERY}|tomorrow|next|skipped|missed|stopped|failed|wanted|planned|hated`,
 );
@@ -56,7 +58,7 @@ export const checkInHabitIntent: Intent<'check_in_habit'> = {
     message.has(REQUEST) || (message.has(MARKING) && namesHabit(message, context, 0)),
   isImplied: (message, context) =>
     (message.has(MARKING) || startsWithPastTense(message)) &&
-    namesHabit(message, context, MAX_EXTRA_TERM_COUNT),
+    namesHabit(message, context, message.has(IMPERATIVE_READ) ? 0 : MAX_EXTRA_TERM_COUNT),
   parseRequest: extractDetails,
   parseFollowUp: extractDetails,
 

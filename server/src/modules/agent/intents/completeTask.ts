@@ -20,7 +20,7 @@ const REQUEST = definePattern(
   `^ (complete|finish|close) (the|a|my)? task`,
 );
 const REPORT = definePattern(
-  `^ (i|we)? (have|am)? (just|finally|already|all)* (${FINISH_VERB}|complete)`,
+  `^ (i|we)? (have|am)? (just|finally|already|all)* (${FINISH_VERB}|complete (?! ... (by|on|at|tomorrow|next)))`,
 );
 const STATUS = definePattern(`${DONE} now? $`, `^ i? have? (did|done)`);
 const REQUEST_WORDS = definePattern(

@@ -22,9 +22,9 @@ const REQUEST = definePattern(
 );
 const LEAD_IN = definePattern(LEAD_IN_SOURCE);
 const NAME_LEAD_IN = definePattern(`^ ... ${NAME_INTRODUCER}`);
-const TYPE_BEFORE_NAME = definePattern(
-  '^ ((savings|cash|bank|checking|current|investment|brokerage|credit? card)? account|credit card) (?= WORD)',
-);
+const TYPE_WORD = '(savings|cash|bank|checking|current|investment|brokerage|credit? card)';
+const TRAILING_TYPE = definePattern(`type? ${TYPE_WORD} $`);
+const TYPE_BEFORE_NAME = definePattern(`^ (${TYPE_WORD}? account|credit card) (?= WORD)`);
 const ACCOUNT_NOUN = definePattern('account');
 const DEBT = definePattern('(and|that)? i? (owe|owing|owed|debt|overdrawn|minus)');
 const BALANCE_WORDS = definePattern(
@@ -51,6 +51,9 @@ export const createAccountIntent: Intent<'create_account'> = {
     const accountType =
       message.slice(0, message.find(NAME_LEAD_IN)?.end).findKey(ACCOUNT_TYPE_PATTERNS) ??
       message.findKey(ACCOUNT_TYPE_PATTERNS);
+    const trailingType = message.find(TRAILING_TYPE);
+    if (trailingType && /[,(]/.test(message.getSeparatorBefore(trailingType.start)))
+      message.mask(trailingType);
     if (!message.consume(NAME_LEAD_IN)) {
       message.consume(LEAD_IN);
       if (!message.consume(TYPE_BEFORE_NAME)) message.consume(ACCOUNT_NOUN);

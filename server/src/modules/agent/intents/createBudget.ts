@@ -28,6 +28,7 @@ const LEADING_LIMIT = definePattern('^ (limit|cap|keep)', 'spending (limit|cap)'
 const LIMIT = definePattern(
   defineWords('limit, cap, max, maximum, at most, no more than, allow, allocate'),
   '(keep|spend|stay) ... (under|below|less than)',
+  'not (want to|let me) spend',
 );
 
 function extractDetails(message: Message, context: AgentContext): Slots {

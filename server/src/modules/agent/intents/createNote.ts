@@ -25,7 +25,7 @@ const TITLE_SEPARATOR = /:\s|\n|,?\s(?:saying|that says|with the text)\s/i;
 
 /** Returns the first sentence of `body`, cut at a word when it is long. */
 function deriveTitle(body: string): string {
-  const [sentence = ''] = body.split(/[.!?](?:\s|$)|\n/);
+  const [sentence = ''] = body.split(/[.:!?](?:\s|$)|\n/);
   if (sentence.length <= MAX_DERIVED_TITLE_LENGTH) return capitalizeText(sentence);
   const prefix = [...sentence].slice(0, MAX_DERIVED_TITLE_LENGTH).join('');
   return `${capitalizeText(prefix.replace(/\s+\S*$/, ''))}…`;

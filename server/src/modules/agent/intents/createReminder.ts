@@ -1,13 +1,14 @@
 import { extractSchedule, hasSchedule } from '../slots/schedule.js';
 import { extractTitle } from '../slots/title.js';
 import { CREATE_VERB, DESIRE, OBLIGATION } from '../text/commonWords.js';
+import type { Message } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import { isQuestion, type Intent } from './intent.js';
 import { resolveSeries, resolveTitle } from './questions.js';
 
 const WHEN_SUGGESTIONS = ['In 1 hour', 'Tomorrow at 9 am', 'Tomorrow at 6 pm'];
 
-const ALERT_VERB = defineWords('notify, alert, ping, nudge, warn, buzz, wake');
+const ALERT_VERB = defineWords('notify, alert, ping, nudge, warn, buzz, wake, prompt');
 const ALERT_NOUN = defineWords('notification, alert, alarm, heads up, notice');
 const QUALIFIER = defineWords(
   'a, an, the, another, me, up, new, quick, daily, weekly, monthly, yearly, recurring, repeating, calendar, event, meeting, MASK',
@@ -15,7 +16,8 @@ const QUALIFIER = defineWords(
 const SET = `((${DESIRE}|${OBLIGATION})? (${CREATE_VERB}|send|give|get|have|place)|${DESIRE}|how about|new)`;
 
 const REQUEST_SOURCES = [
-  '(remember to)? remind (me|us|myself)?',
+  '(remember to)? remind (me|us|myself)',
+  'remind (?= to|about|at|in|MASK)|^ remind',
   `${DESIRE}? (be|get) (reminded|notified|alerted)`,
   `${SET} ${QUALIFIER}* (reminder|(?<! the) reminders) ${ALERT_NOUN}? (?! list)`,
   `^ ${QUALIFIER}* reminder (?! list)`,
@@ -27,9 +29,10 @@ const REQUEST_SOURCES = [
 const ALERT_SOURCES = [
   `${ALERT_VERB} me up?`,
   `${SET} ${QUALIFIER}* ${ALERT_NOUN}`,
-  '^ tell me (?= to)',
+  '^ tell me (?= to|every|later|MASK)',
 ];
 const REQUEST = definePattern(...REQUEST_SOURCES);
+const LABEL = definePattern(`^ (remind me|${SET}? ${QUALIFIER}* reminder)`);
 const ALERT_REQUEST = definePattern(...ALERT_SOURCES);
 const ANY_REQUEST = definePattern(
   `(and|so)? (can you)? please? (${[...REQUEST_SOURCES, ...ALERT_SOURCES].join('|')})`,
@@ -37,11 +40,15 @@ const ANY_REQUEST = definePattern(
 /** Alerts about the outside world, which the app cannot observe. */
 const EXTERNAL_TOPIC = definePattern(
   defineWords(
-    'news, weather, stock, stocks, price, traffic, bank, travel, traveling, travelling, emails, posts',
+    'news, weather, stock, stocks, price, traffic, bank, travel, traveling, travelling, email, emails, replies, posts, card',
   ),
 );
 const REPEATED_REQUEST = definePattern('^ to (remind me|set a reminder)');
 const LEADING_OBLIGATION = definePattern(`^ that? (${OBLIGATION}|i have (?= a|an))`);
+
+export function hasReminderLabel(message: Message): boolean {
+  return message.has(LABEL);
+}
 
 export const createReminderIntent: Intent<'create_reminder'> = {
   type: 'create_reminder',

@@ -14,7 +14,7 @@ import {
   NAME_INTRODUCER,
   OBLIGATION,
 } from '../text/commonWords.js';
-import type { Message } from '../text/message.js';
+import { Message } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import { isQuestion, type Intent } from './intent.js';
 import { listSuggestions, resolveSeries, resolveTitle } from './questions.js';
@@ -22,6 +22,7 @@ import { ACTION_VERB, CALENDAR, EVENT_NOUN, TASK_LIST, TASK_NOUN } from './taskW
 
 const MAX_DURATION_MIN = 24 * 60;
 const MAX_TERSE_TERM_COUNT = 4;
+const MAX_IMPLIED_TERM_COUNT = 6;
 
 const ADD_VERB =
   defineWords(`add, put, put down, put in, place, include, insert, enter, throw, stick, pop, mark, mark down, note,
@@ -41,14 +42,15 @@ const DESTINATION = definePattern(
   `as a ${TASK_NOUN}`,
 );
 const REQUEST = definePattern(
-  `(^ ${INTENTION}? ${ADD_VERB}|add|put|added|needs to (be|go)) ... ${DESTINATION_SOURCE}`,
-  `${LIST} ... (add|put)`,
+  `(^ ${INTENTION}? ${ADD_VERB}|add|put|place|note|added|needs to (be|go)) ... ${DESTINATION_SOURCE}`,
+  `${LIST} ... (add|added|put|create|make|set|schedule)`,
+  `${ADD_VERB} a new? calendar|(^|to) calendar (a|invite)`,
   `(mark|update|block|set) ${DETERMINER}? calendar`,
   `as a ${TASK_NOUN}`,
 );
 const EVENT_REQUEST = definePattern(
   `^ ${INTENTION}? (${ADD_VERB}|${PLAN_VERB}|new|invite|repeat) ... (${EVENT_NOUN}|events|meetings|appointments)`,
-  `^ ${INTENTION}? (schedule|pencil in|block off|block out) (?! for|today|tomorrow|this|next) WORD`,
+  `^ ${INTENTION}? (schedule|pencil me? in|block off|block out) (?! for|today|tomorrow|this|next) WORD`,
   `(add|create|set|set up|schedule) (a|an|this|the) new? (event|meeting|appointment)`,
 );
 const LEAD_IN = definePattern(
@@ -67,15 +69,21 @@ const GENERIC_NOUN = definePattern(
 const ACTIVITY = definePattern(`^ (${OBLIGATION}|${ACTION_VERB}|add|put|plan|block)`, EVENT_NOUN);
 const CHORE = definePattern(
   `^ ${OBLIGATION} (buy|call|email|pay|finish|clean|wash|fix|renew|return|pick up|submit|write)`,
-  '^ (buy|pick up|renew)',
+  '^ (buy|pick up|drop off|renew|fix|repair|submit|mow|paint)',
 );
 /** Requests for a service or a device, which resemble tasks but expect the agent to perform them. */
 const SERVICE_TOPIC = definePattern(
   defineWords(`know, find, weather, forecast, temperature, rain, news, play, playlist, song, radio, podcast, lights, volume, alarm,
     reservation, reservations, reserve, table for, a table, uber, taxi, cab, ticket, pto, vacation, time off, day off, days off, traffic, travel, traveling, rental`),
   '(book|get|need|rent) me? (a|an) WORD{0,2} (flight|hotel|room|car|train|ride)',
+  '(make|place) a phone? call|(order|get|buy|find) me|recommend|suggest',
+  '(send|text|email|reply) ... (that (i|we)|saying|tell (him|her|them)|i (will|am))',
+  'check (my|the)? (email|emails|mail|time)',
   '(make|brew|start|prepare) me? (a|my|some|the)? coffee',
 );
+
+/** "Can you call Sam today" asks the agent to do it. */
+const DELEGATION = definePattern('(can|could|would|will) you|you to');
 
 function extractDetails(message: Message, context: AgentContext, previous?: Slots): Slots {
   const priority = extractPriority(message);
@@ -103,10 +111,11 @@ export const createTaskIntent: Intent<'create_task'> = {
     (message.has(EVENT_REQUEST) && !message.has(SERVICE_TOPIC)),
 
   isImplied(message, context) {
-    if (message.has(SERVICE_TOPIC)) return false;
+    if (message.has(SERVICE_TOPIC) || Message.parse(message.source).has(DELEGATION)) return false;
     const details = extractDetails(message, context);
     if (details.date !== undefined && `${details.date}T23:59` < context.now) return false;
     const termCount = listTerms(message).length;
+    if (termCount > MAX_IMPLIED_TERM_COUNT) return false;
     const isTerseEntry =
       Boolean(details.recurrence ?? (details.date && details.time)) &&
       termCount > 0 &&

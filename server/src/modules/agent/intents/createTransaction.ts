@@ -30,7 +30,7 @@ const MONEY = defineWords('money, funds, cash');
 const REQUEST_WITHOUT_AMOUNT = definePattern(
   `^ ${CREATE_PREFIX} (${TRANSACTION_NOUN}|transfer) ($|for|of|from|to|NUMBER)`,
   `(${TRANSFER_VERB}|${MOVE_VERB}) (some|my|the|of|over)* ${MONEY}`,
-  `${MONEY} (to be)? (moved|transferred|sent)`,
+  `(${MONEY}|dollars|euros|pounds) (to be)? (moved|transfer|transferred|sent)`,
   `(${TRANSFER_VERB}|${MONEY}) ... (from|between) ... (account|accounts|savings|checking|bank|cash)`,
   `^ (i|we)? have? just? (got paid|spent (some? money)? on)`,
 );
@@ -44,10 +44,12 @@ const ENTRY_VERB = definePattern(
   `^ (${DESIRE}|${OBLIGATION}|i)? (${LOG_VERB}|${MOVE_VERB}|${SAVE_VERB})`,
 );
 const PAYMENT = definePattern('^ (pay|buy)');
-const OTHER_REQUEST = definePattern(`^ (${DESIRE}|${OBLIGATION}|${ACTION_VERB} (?! NUMBER $))`);
+const OTHER_REQUEST = definePattern(
+  `^ (${DESIRE}|${OBLIGATION}|give|start|set|turn|play|let|${ACTION_VERB} (?! NUMBER $|bill))`,
+);
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'convert, exchange, conversion, limit, points, 401, plus, divided, equals, percent, fraud, fraudulent, declined, list, calendar, playlist',
+    'convert, exchange, conversion, might, maybe, thinking, owe, owes, limit, points, reward, rewards, table for, top 10, 401, plus, divided, equals, percent, fraud, fraudulent, declined, list, calendar, playlist',
   ),
 );
 

@@ -14,13 +14,13 @@ const POSTPONE_VERB = defineWords('reschedule, postpone, defer, put off, push ba
 const MOVE_VERB = defineWords(
   'move, moved, push, pushed, shift, bump, change, switch, delay, snooze',
 );
-const LEAD_IN = `^ (${DESIRE}|${OBLIGATION}|can we)?`;
+const LEAD_IN = `^ (${DESIRE}|${OBLIGATION})?`;
 
 const REQUEST = definePattern(`${LEAD_IN} ${POSTPONE_VERB}`);
 const POSSIBLE_REQUEST = definePattern(
   `${LEAD_IN} ${MOVE_VERB}`,
   '(is|was|got|has been|has)? (moved|pushed|postponed|rescheduled) (?= to)',
-  'is now',
+  'is now|^ do (?= ... instead)',
 );
 const TASK_TOPIC = definePattern(`task|${EVENT_NOUN}`, '^ (move|push)');
 const OLD_SCHEDULE = definePattern('from WORD{1,3}? (?= to)');
@@ -51,7 +51,11 @@ function parseRequest(message: Message, context: AgentContext): Slots {
   const target =
     separator && extractDetails(message.slice(separator.end), { ...context, openTasks: [] });
   if (!target || !hasSchedule(target)) return extractDetails(message, context);
-  const { taskId, candidateIds } = extractDetails(message.slice(0, separator.start), context);
+  const subject = message.slice(0, separator.start);
+  // The name is tried first, because one such as "Weekly review" contains a schedule word.
+  const { id } = extractRecord(subject.clone(), listTaskNames(context));
+  if (id) return { ...target, taskId: id };
+  const { taskId, candidateIds } = extractDetails(subject, context);
   return { ...target, taskId, candidateIds };
 }
 

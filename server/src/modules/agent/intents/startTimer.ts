@@ -11,7 +11,7 @@ const POMODORO_SEC = 25 * 60;
 const MAX_COUNTDOWN_SEC = 24 * 60 * 60;
 
 const COUNTDOWN = defineWords(
-  'timer, countdown, count down, counting down, pomodoro, focus session, focus block',
+  'timer, countdown, count down, counting down, pomodoro, focus session, focus block, on the clock',
 );
 const STOPWATCH = defineWords(
   'stopwatch, stop watch, count up, start timing, track time, track my time, tracking time, tracking my time, start the clock, clock in',

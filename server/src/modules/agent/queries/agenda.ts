@@ -1,7 +1,7 @@
 import { ACTION_VERB, CALENDAR, EVENT_NOUN, TASK_LIST } from '../intents/taskWords.js';
 import { getToday } from '../localTime.js';
 import { createRange, extractDateRange } from '../slots/dateRange.js';
-import { listTerms } from '../slots/recordName.js';
+import { listMentions, listTaskNames, listTerms } from '../slots/recordName.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import type { QueryIntent } from './queryIntent.js';
 
@@ -22,10 +22,11 @@ const INQUIRY = definePattern(
   `(when|what time|what day|what date|where) ... (my|i) ... ${EVENT_NOUN}`,
   `(do i have|have i got|am i having) ... (${EVENT_NOUN}|anything|something)`,
   '(i (have|need|got|am supposed)|left|things|what|anything|there) to (do|get done)',
-  'am i (free|busy|available|doing|working)',
+  `(^|me) (when|what time|what day|what date|is) ... (party|birthday|anniversary|wedding|interview|exam|class|practice)`,
+  'am i (free|busy|available|doing|working|supposed)|i have (going on|pending)',
   '(when|what time) (do|am) i',
   '(my|the) (day|week|weekend|morning|afternoon|evening) (look|looking|like|ahead)',
-  '^ what is (next|on|left|on my plate) $',
+  '^ what is? (next|on|left|on my plate) $',
   '(show|about|is) me? my (day|week|weekend|month)',
 );
 /** Words that ask about a date without naming a subject, as in "anything going on tomorrow?". */
@@ -36,9 +37,10 @@ const OPEN_INQUIRY_WORDS = definePattern(
 const OWN_DAY = definePattern('(do|will) i (have|need|work)', 'have i got');
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'weather, news, train, trains, bus, flight, near, nearby, local, area, town, movie, movies, oil, tires, vacation, pto, holiday, email, emails, alarm, alarms',
+    'weather, news, train, trains, bus, flight, near, nearby, local, area, town, movie, movies, oil, tires, vacation, pto, holiday, email, emails, alarm, alarms, reservation, card, minimum, around me, close by, uber',
   ),
 );
+const WHEN = definePattern('when|what (day|date|time)');
 const UPCOMING = definePattern('when|next|upcoming|coming|what (day|date|time)');
 
 export const agendaQuery: QueryIntent = {
@@ -48,6 +50,11 @@ export const agendaQuery: QueryIntent = {
     if (message.has(TOPIC)) return isInquiry || !message.has(LEADING_ACTION);
     if (!isInquiry) return false;
     if (message.has(INQUIRY)) return true;
+    if (
+      message.has(WHEN) &&
+      listMentions(message, listTaskNames(context)).some(({ isFullName }) => isFullName)
+    )
+      return true;
     if (!extractDateRange(message, context, 'future')) return false;
     if (message.has(OWN_DAY)) return true;
     message.consumeAll(OPEN_INQUIRY_WORDS);

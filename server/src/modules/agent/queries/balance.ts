@@ -3,23 +3,25 @@ import { getUniqueId } from '../slots/recordName.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import type { QueryIntent } from './queryIntent.js';
 
-const MONEY = defineWords('money, cash, funds, dollars, euros, pounds');
+const MONEY = defineWords('money, cash, funds');
 const ACCOUNT = defineWords('account, accounts, bank, savings, checking, wallet');
 
 const TOPIC = definePattern('balance|balances|net worth');
 const INQUIRY = definePattern(
   `(how (much|many)|enough|any|what) WORD{0,2} ${MONEY} ... (have|got|left|available|in)`,
   `(have|got) (any|enough) ${MONEY}`,
-  `(how much|enough|amount|total|status|what is (left|in)|what (do i have|have i got) in|${MONEY} in) ... ${ACCOUNT}`,
+  `(how much|enough|amount|total|status|value|what is (left|in)|what (do? i have|have i got) in|${MONEY} in) ... ${ACCOUNT}`,
   `(what is|what are|show me?|check|list|see) my (current|total|bank)* (savings|accounts|${MONEY}) $`,
   'how much (do i have|have i got|have i saved|do i owe|am i worth) (left|in? total|altogether)? $',
   'can i afford|am i (broke|overdrawn)|how (rich|broke) am i',
 );
-const ACCOUNT_INQUIRY = definePattern('(how much|what) ... (in|on)', 'how (is|much)');
+const ACCOUNT_INQUIRY = definePattern(
+  '(how much|what) (is|do i have|have i got|do i owe)? (there|left)? (in|on)',
+);
 const ALL_ACCOUNTS = definePattern('accounts');
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'points, rewards, reward, miles, vacation, pto, interest, limit, fee, fees, minimum, application, routing, apr',
+    'points, rewards, reward, miles, vacation (days|time|balance), pto, interest, rate, tax, taxes, much time, limit, fee, fees, minimum, application, routing, apr',
   ),
 );
 

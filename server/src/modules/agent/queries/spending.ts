@@ -12,10 +12,12 @@ const TOPIC = definePattern(
   defineWords(
     'spending, spendings, expenses, expenditure, expenditures, transactions, purchases, outgoings, transaction history',
   ),
-  'spend (this|last|today|so far)',
+  'spend (this|last|today|so far)|(total|amount|money) (spent|spend)',
 );
 const INQUIRY = definePattern(
-  defineWords('spend, spent, expense, transaction, purchase, charges, payments'),
+  defineWords(
+    'spend, spent, expense, transaction, last purchase, purchased, charges, charged, payments',
+  ),
   '(did|have) i (pay|paid|buy|bought|blow|blown|drop|dropped)',
   '(cost|costing|run) (me|us)',
   'money ... (go|gone|going|went)',
@@ -23,7 +25,7 @@ const INQUIRY = definePattern(
 const CATEGORY_INQUIRY = definePattern('how much (on|for|went)');
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'fraud, fraudulent, declined, dispute, limit, foreign, international, much time, how long',
+    'fraud, fraudulent, declined, dispute, limit, transaction fee, transaction fees, free time, foreign, international, much time, how long',
   ),
 );
 const RECENT = definePattern('recent|recently|lately|latest|last');

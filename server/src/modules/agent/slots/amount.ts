@@ -5,6 +5,7 @@ import type { Message, Span } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import { readCurrency } from './currency.js';
 import { parseDecimal } from './decimal.js';
+import { listMentions } from './recordName.js';
 
 type Candidate = Span & { amount: Amount; score: number };
 
@@ -14,7 +15,9 @@ const MEASURE = defineWords(
 const NON_AMOUNT = definePattern(
   `NUMBER (${MEASURE}|${TIME_UNIT}|days|weeks|months|years)`,
   `1 ${DATE_UNIT}`,
-  `(at|every) INTEGER`,
+  '(at|every) INTEGER',
+  '(?<! came|put|paid) (in|since|during) YEAR',
+  `(between|and|until|since) INTEGER ${MONTH}`,
 );
 const DAY_AND_MONTH = definePattern(`(?<day> INTEGER|ORDINAL) of? ${MONTH} YEAR?`);
 const MONTH_AND_DAY = definePattern(`${MONTH} (?<day> INTEGER|ORDINAL) YEAR?`);
@@ -28,9 +31,13 @@ const MAX_DAY_OF_MONTH = 31;
 /** A plural noun after a number, or a single digit, suggests a quantity, as in "2 coffees 7". */
 const SCORES = { currency: 10, fraction: 4, priceCue: 2, pluralNoun: -1, singleDigit: -3 };
 
-/** Returns a copy of `message` without the numbers that belong to a date, a time or a measure. */
-function maskNonAmounts(message: Message): Message {
+/** Returns a copy of `message` without the numbers of a name, a date, a time or a measure. */
+function maskNonAmounts(message: Message, { accounts }: AgentContext): Message {
   const remainder = message.clone();
+  const numberedAccounts = accounts.filter(({ name }) => /\b\d/.test(name));
+  for (const mention of listMentions(message, numberedAccounts)) {
+    if (mention.isFullName) remainder.mask(mention);
+  }
   remainder.consumeAll(NON_AMOUNT);
   const patterns = remainder.has(DATED_PREPOSITION)
     ? [DAY_AND_MONTH]
@@ -76,7 +83,8 @@ function readCents(words: string[], start: number) {
 function readSign(message: Message, index: number): Amount['sign'] {
   const separator = message.getSeparatorBefore(index);
   if (separator.endsWith('+')) return '+';
-  return /[-−]$/.test(separator) || message.words[index - 1] === 'minus' ? '-' : undefined;
+  const isMinusSign = (index === 0 ? /[-−]$/ : /\s[-−]$/).test(separator);
+  return isMinusSign || message.words[index - 1] === 'minus' ? '-' : undefined;
 }
 
 function readCandidate(
@@ -112,6 +120,7 @@ function readCandidate(
       score: SCORES.currency,
     };
   }
+  if (message.getTypedText({ start: index, end }).toLowerCase() === 'one') return undefined;
   const score =
     (decimal.includes('.') ? SCORES.fraction : 0) +
     (PRICE_CUE.has(words[index - 1] ?? '') ? SCORES.priceCue : 0) +
@@ -122,7 +131,7 @@ function readCandidate(
 
 /** Returns the numbers that could be money, the likeliest first. */
 export function listAmounts(message: Message, context: AgentContext): Candidate[] {
-  const remainder = maskNonAmounts(message);
+  const remainder = maskNonAmounts(message, context);
   const candidates: Candidate[] = [];
   message.words.forEach((word, index) => {
     if (!/^[\d.]/.test(word) || index < (candidates.at(-1)?.end ?? 0)) return;
@@ -133,10 +142,17 @@ export function listAmounts(message: Message, context: AgentContext): Candidate[
   return candidates.sort((left, right) => right.score - left.score);
 }
 
+/** True for "lunch 12 and coffee 4", but not for "paid 12 for lunch and 2 coffees". */
+function isPriceList({ words }: Message, left: Span, right: Span): boolean {
+  const gap = words.slice(Math.min(left.end, right.end), Math.max(left.start, right.start));
+  return gap[0] === 'and';
+}
+
 /** Returns undefined when two numbers are equally likely, so that the intent asks. */
 export function extractAmount(message: Message, context: AgentContext): Amount | undefined {
   const [best, runnerUp] = listAmounts(message, context);
-  if (!best || best.score === runnerUp?.score) return undefined;
+  if (!best || best.score === runnerUp?.score || (runnerUp && isPriceList(message, best, runnerUp)))
+    return undefined;
   message.mask(best);
   return best.amount;
 }

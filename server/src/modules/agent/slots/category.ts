@@ -20,6 +20,8 @@ const CATEGORY_WORDS_BY_STEM = new Map(
 const LABEL_LEAD_IN = definePattern(
   '(file it? under|under|as|(in|to) the?|category (is|to)?) category? $',
 );
+/** Too common to identify a category such as "Going out" alone. */
+const GENERIC_WORD = definePattern('go|going|out|other|spending|expenses|money');
 const CATEGORY_NOUN = definePattern('category');
 
 export function listExpenseCategories({ categories }: AgentContext): NamedRecord[] {
@@ -52,7 +54,11 @@ export function findCategory(
 
 /** For a message whose subject is a category, where part of a name is enough. */
 export function extractCategory(message: Message, categories: NamedRecord[]): Slots {
-  const mention = findCategory(message, categories) ?? listMentions(message, categories)[0];
+  const mention =
+    findCategory(message, categories) ??
+    listMentions(message, categories).find(
+      ({ start, end }) => !message.slice(start, end).has(GENERIC_WORD),
+    );
   if (!mention) return {};
   message.mask(mention);
   message.consume(CATEGORY_NOUN);

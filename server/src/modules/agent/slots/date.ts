@@ -42,7 +42,7 @@ const DAY_OFFSETS: Record<string, number> = {
   'day after tomorrow': 2,
   'day before yesterday': -2,
 };
-const PREPOSITION = `(${defineWords('due, starting, beginning, dated, deadline')}? (on|by|for|from|at|before)? the?)`;
+const PREPOSITION = `(${defineWords('due, starting, beginning, dated, deadline')}? (on (?! today|tomorrow)|by|for|from|at|before)? the?)`;
 /** What may follow "the 3rd" or "sat" for it to be a date and not an adjective or a verb. */
 const DATE_BOUNDARY = `(?= $|MASK|NUMBER|CLOCK|${DAY_PART}|at|to|i|and|from|with|for|on|in|about|that|add|remind|by|until)`;
 
@@ -129,6 +129,10 @@ const resolveOffset: DateResolver = ({ count = '', unit = '', origin = 'today' }
   return addUnits(start, unitCount, unit);
 };
 
+/** After a fraction, as in "1/2 kg". */
+const MEASURE = defineWords(
+  'of, a, kg, kilo, lb, pound, cup, inch, litre, liter, pint, mile, hour, day, dozen, price',
+);
 const MODIFIER = '(?<modifier> this|next|last)';
 const OFFSET = `(?<count> INTEGER|a couple of?|a) (?<unit> ${DATE_UNIT})`;
 
@@ -139,7 +143,7 @@ const RULE_SOURCES: [string, DateResolver][] = [
     resolveCalendarDate,
   ],
   [
-    `${WEEKDAY}? (?<text> INTEGER of? ${MONTH} YEAR?|${MONTH} INTEGER YEAR?|NUMERIC_DATE)`,
+    `${WEEKDAY}? (?<text> INTEGER of? ${MONTH} YEAR?|${MONTH} INTEGER YEAR?|NUMERIC_DATE (?! ${MEASURE}))`,
     resolveCalendarDate,
   ],
   [`${OFFSET} from? (?<origin> ago|now|today|tomorrow|(?<= from) ${WEEKDAY})`, resolveOffset],

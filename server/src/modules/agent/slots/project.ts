@@ -18,8 +18,9 @@ export function extractProject(message: Message, { projects }: AgentContext): Sl
   for (const { start, end, ids, isFullName } of listMentions(message, projects)) {
     const leadIn = message.slice(0, start).find(LEAD_IN);
     const hasTrailingNoun = message.words[end] === 'project';
-    if (!leadIn || !(isFullName || hasTrailingNoun || leadIn.phrase.endsWith('project'))) continue;
-    message.mask({ start: leadIn.start, end: hasTrailingNoun ? end + 1 : end });
+    if (!(hasTrailingNoun || (leadIn && (isFullName || leadIn.phrase.endsWith('project')))))
+      continue;
+    message.mask({ start: leadIn?.start ?? start, end: hasTrailingNoun ? end + 1 : end });
     return { projectId: getUniqueId(ids), candidateIds: ids };
   }
   return message.consume(UNKNOWN_PROJECT) ? { projectId: null } : {};

@@ -25,6 +25,7 @@ const PERIODS: Record<string, Recurrence> = {
 const UNITS_BY_ADVERB: Record<string, string> = {
   daily: 'day',
   nightly: 'day',
+  everyday: 'day',
   weekly: 'week',
   fortnightly: 'fortnight',
   biweekly: 'fortnight',
@@ -49,7 +50,7 @@ const EVERY_NTH_WEEKDAY = definePattern(
 );
 const PERIOD = definePattern(
   `${REPEATING}? of? (once? ${EVERY} single? ${MULTIPLE}?|once (a|per)) (?! week day) (?<unit> ${DATE_UNIT})`,
-  `${REPEATING}? (?<! the|my|our) (?<adverb> ${defineWords(Object.keys(UNITS_BY_ADVERB).join(','))})`,
+  `${REPEATING}? (?<! the|my|our|from|to|into|with) (?<adverb> ${defineWords(Object.keys(UNITS_BY_ADVERB).join(','))})`,
   `${EVERY} (?= ${DAY_PART})`,
 );
 const REPEATED_DAYS = definePattern(

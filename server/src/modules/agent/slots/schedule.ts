@@ -1,4 +1,4 @@
-import { addDays, addMinutes, getToday } from '../localTime.js';
+import { addDays, addMinutes, formatTime, getToday } from '../localTime.js';
 import type { Slots } from '../schemas/draftSchema.js';
 import type { AgentContext } from '../schemas/messageSchemas.js';
 import type { Message } from '../text/message.js';
@@ -20,6 +20,7 @@ const REPEAT_COUNT = definePattern('for? (?! 0) (?<count> INTEGER) times (?! a|p
 const REPEAT_LENGTH = definePattern(
   `for (the next)? (?<count> INTEGER|a|(?<= next)) (?<unit> ${LENGTH_UNITS.map((unit) => `${unit}|${unit}s`).join('|')})`,
 );
+const LONE_MERIDIEM = definePattern('^ (am|pm) $');
 const ALL_DAY = definePattern('all day|no time|any time|anytime');
 const NO_REPEAT = definePattern('(just|only) once|no repeat|do not repeat|1 off');
 
@@ -48,6 +49,13 @@ function extractDelay(message: Message, { now }: AgentContext): Slots | undefine
   return { date, time };
 }
 
+/** Reads a lone "am" or "pm" as a correction of `time`. */
+function extractMeridiemChange(message: Message, time: string): string | undefined {
+  const meridiem = message.consume(LONE_MERIDIEM)?.phrase;
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
+  return meridiem && formatTime((hour % 12) + (meridiem === 'pm' ? 12 : 0), minute);
+}
+
 /** Chooses between the readings of an hour that has no am or pm. */
 function selectTime(times: string[], schedule: Slots, context: AgentContext): string | undefined {
   const { time: previousTime, date = getToday(context), recurrence } = schedule;
@@ -63,6 +71,8 @@ function selectTime(times: string[], schedule: Slots, context: AgentContext): st
 
 /** Extracts a future schedule. `previous` holds the slots that a follow-up message amends. */
 export function extractSchedule(message: Message, context: AgentContext, previous?: Slots): Slots {
+  const correctedTime = previous?.time && extractMeridiemChange(message, previous.time);
+  if (correctedTime) return { time: correctedTime };
   const recurrence = previous && message.consume(NO_REPEAT) ? null : extractRecurrence(message);
   const activeRecurrence = recurrence ?? previous?.recurrence;
   const delay = extractDelay(message, context);
@@ -75,15 +85,16 @@ export function extractSchedule(message: Message, context: AgentContext, previou
     date: date ?? previous?.date,
     recurrence: activeRecurrence,
   };
-  const time = message.consume(ALL_DAY)
-    ? null
-    : (delay?.time ?? selectTime(times, schedule, context));
+  const unparsedSchedule = extractUnparsedSchedule(message, Boolean(activeRecurrence));
+  // Until the whole schedule is known, it is unknown whether a reading has already passed.
+  const clockTime = unparsedSchedule ? times[0] : selectTime(times, schedule, context);
+  const time = message.consume(ALL_DAY) ? null : (delay?.time ?? clockTime);
   return {
     recurrence,
     ...repeatEnd,
     date,
     time,
-    unparsedSchedule: extractUnparsedSchedule(message, Boolean(activeRecurrence)),
+    unparsedSchedule,
   };
 }
 

@@ -6,7 +6,7 @@ const LEADING_FILLER = definePattern(
   `^ (${NAME_INTRODUCER}|${defineWords('to, for, for me, about, of, on, that, and, as, a, an, the, my, me, saying, it, this, is, please')})`,
 );
 const TRAILING_FILLER = definePattern(
-  `${defineWords('to, for, on, at, in, of, by, and, as, a, an, the, my, is, with, from, that, it is, due')} (?= MASK) $`,
+  `${defineWords('to, for, at, of, by, and, as, a, an, the, my, is, with, from, that, it is, due')} (?= MASK) $`,
 );
 const PLACEHOLDER = definePattern('^ (do? (something|this|that|it)|again|set|made|set up) $');
 

@@ -14,6 +14,7 @@ const DATE_SOURCES = [
   `on? the? (INTEGER|ORDINAL) of? ${MONTH} YEAR?`,
   `on? ${MONTH} (INTEGER|ORDINAL) YEAR?`,
   'on NUMERIC_DATE',
+  '(and the?|on? the) ORDINAL (?= MASK|$|to)',
   'at? (CLOCK (am|pm)?|NUMBER (am|pm))',
   `${QUANTITY} ${UNIT} ago`,
   `(and|or)? on? (tomorrow|yesterday|${UNAMBIGUOUS_WEEKDAY})`,
@@ -26,6 +27,7 @@ const UNPARSED_DATE = definePattern(
 const UNPARSED_SCHEDULE = definePattern(
   ...DATE_SOURCES,
   `${EVERY} WORD ${TAIL}`,
+  '(?<= MASK) (and|or) at? INTEGER (?= MASK|$|to)',
   `(once|twice|NUMBER times|a few times) (a|an|per) ${UNIT}`,
   `${QUANTITY} ${UNIT} (before|after|early|earlier|prior|ahead|in advance)`,
   `in (${QUANTITY} ${UNIT}|a while|a bit)`,

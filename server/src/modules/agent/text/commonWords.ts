@@ -13,7 +13,7 @@ export const NAME_INTRODUCER = defineWords('called, named, titled, entitled, cal
 
 const STOP_WORDS = new Set(
   `a an the my our your this that these some i me we it is am are was were be been have has had do
-  did to of for on in at by with from into and or as so just please`.split(/\s+/),
+  did to of for on in at by with from into and or as so just please thing stuff`.split(/\s+/),
 );
 
 export function isStopWord(word: string): boolean {

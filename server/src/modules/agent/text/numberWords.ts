@@ -23,6 +23,12 @@ const SCALES = new Map([
   ['million', 1_000_000],
 ]);
 
+const NUMBER_WORDS = new Set([
+  ...CARDINAL_VALUES.keys(),
+  ...ORDINAL_VALUES.keys(),
+  ...SCALES.keys(),
+]);
+
 /** Reads the longest cardinal at `start`. `end` equals `start` when there is none. */
 function readCardinal(tokens: Token[], start: number): { value: number; end: number } {
   let total = 0;
@@ -76,6 +82,8 @@ function formatOrdinal(value: number): string {
 
 /** Replaces "two hundred" with the token "200", and "twenty first" with "21st". */
 export function mergeNumberWords(tokens: Token[]): Token[] {
+  // Every record name is tokenized on each request, and few contain a number word.
+  if (!tokens.some(({ word }) => NUMBER_WORDS.has(word))) return tokens;
   let nextIndex = 0;
   return tokens.flatMap((token, index) => {
     if (index < nextIndex) return [];

@@ -40,7 +40,7 @@ const EXPANSIONS = indexVariants({
   'going to': 'gonna',
   'give me': 'gimme',
   'never mind': 'nevermind nvm',
-  'every day': 'everyday',
+
   tomorrow: 'tmrw tmr tmw tomoz tomo tommorow',
   today: 'tdy',
   tonight: 'tonite',
@@ -51,18 +51,19 @@ const EXPANSIONS = indexVariants({
   what: 'wat wht',
   next: 'nxt',
   from: 'frm',
-  every: 'evry',
+
   account: 'acct accnt acc',
   appointment: 'appt',
   meeting: 'mtg',
   paid: 'payed',
-  spent: 'spnt',
+
   habit: 'habbit',
   week: 'wk',
   weeks: 'wks',
   month: 'mo mth',
   year: 'yr',
   balance: 'bal',
+  calendar: 'calander',
 });
 
 /** Words that decide an intent or a date, and so are worth correcting. */
@@ -107,13 +108,20 @@ function isTransposition(left: string, right: string): boolean {
   );
 }
 
-/** Short words allow only a transposition, because one edit often gives another word. */
+function omitsInnerVowel(typed: string, expected: string): boolean {
+  return [...expected.matchAll(/\B[aeiou]\B/g)].some(
+    ({ index }) => expected.slice(0, index) + expected.slice(index + 1) === typed,
+  );
+}
+
+/** Short words allow only a transposition or a missing vowel, as other edits give real words. */
 export function isTypo(typed: string, expected: string): boolean {
   if (typed[0] !== expected[0] || Math.abs(typed.length - expected.length) > 1) return false;
   const length = Math.max(typed.length, expected.length);
   if (length < MIN_TRANSPOSITION_LENGTH || /\d/.test(typed)) return false;
   return (
     isTransposition(typed, expected) ||
+    omitsInnerVowel(typed, expected) ||
     (length >= MIN_EDIT_LENGTH && distance(typed, expected) === 1)
   );
 }

@@ -30,6 +30,7 @@ const TOKEN_FORMS = [
   /\p{Sc}/u,
   /[ap]\.m\b\.?/,
   /to-dos?\b/,
+  /(?<=\d)[hm](?=\d)/,
   /\p{L}[\p{L}\p{M}\d]*(?:['’]\p{L}+)*/u,
 ];
 const TOKEN = new RegExp(TOKEN_FORMS.map(({ source }) => source).join('|'), 'giu');
@@ -50,9 +51,12 @@ function normalizeToken(text: string): string[] {
 
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: typed, index } of text.matchAll(TOKEN)) {
+  let endOffset = 0;
+  for (const typed of text.match(TOKEN) ?? []) {
+    const startOffset = text.indexOf(typed, endOffset);
+    endOffset = startOffset + typed.length;
     for (const word of normalizeToken(typed.toLowerCase())) {
-      tokens.push({ word, startOffset: index, endOffset: index + typed.length });
+      tokens.push({ word, startOffset, endOffset });
     }
   }
   return mergeNumberWords(tokens);

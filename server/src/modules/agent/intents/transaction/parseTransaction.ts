@@ -3,7 +3,7 @@ import type { AgentContext } from '../../schemas/messageSchemas.js';
 import { extractAccounts, type AccountMention } from '../../slots/account.js';
 import { extractAmount } from '../../slots/amount.js';
 import { findCategory, listExpenseCategories } from '../../slots/category.js';
-import { getUniqueId } from '../../slots/recordName.js';
+import { getUniqueId, listTerms } from '../../slots/recordName.js';
 import { extractTitle } from '../../slots/title.js';
 import { DESIRE, OBLIGATION } from '../../text/commonWords.js';
 import { Message } from '../../text/message.js';
@@ -34,19 +34,19 @@ const REFUND = definePattern('refund|refunded|reimbursed|reimbursement|back|retu
 const UNKNOWN_ACCOUNT = definePattern(
   '(to|from|into|with|on|using|via|in) (my|the)? WORD{1,2} account',
   '(?<= MASK) (into|using|via) my? WORD{1,2} $',
+  '(?<= (add|log) WORD* MASK+) (to|from) my? WORD{1,2} $',
 );
 const POSSIBLE_ACCOUNT = definePattern('(to|from|into|with|using|via|on my) WORD{1,3} $');
-const VERB = `(${LOG_VERB}|${SPEND_VERB}|${EARN_VERB}|${MOVE_VERB}|${TRANSFER_VERB}|${WITHDRAW_VERB}|${SAVE_VERB})`;
+const VERB = `(${WITHDRAW_VERB}|${SAVE_VERB}|${EARN_VERB}|${LOG_VERB}|${SPEND_VERB}|${MOVE_VERB}|${TRANSFER_VERB})`;
 const FILLER =
   defineWords(`i, we, me, us, have, had, just, also, got, made, make, grabbed, picked up, spend, pay, new, a, an, some, the, my, it, was, were, is,
-  about, around, roughly, like, only, another, for, on, of, at, as, in, and, which, that, money, funds, total, over, back, earlier, automatically`);
+  about, around, roughly, like, only, another, for, on, of, at, as, in, and, which, that, money, funds, total, over, off, landed, arrived, back, earlier, automatically`);
 const NOTE_FILLER = `(?! sold) (${VERB}|${FILLER}|${TRANSACTION_NOUN}|${DESIRE}|${OBLIGATION})`;
 const NOTE_EDGE = definePattern(
   `^ ${NOTE_FILLER}`,
   `(?! deposit|charge|back) ${NOTE_FILLER} $`,
-  `(for|was|cost|costs) (me|us)? (?= MASK)`,
+  '(for|was|cost|costs|sent|gave|paid) (me|us)? (?= MASK)',
 );
-const LEADING_PREPOSITION = definePattern('^ (to|from) $');
 
 function inferType(
   message: Message,
@@ -83,8 +83,7 @@ function assignAccounts(
 
 function extractNote(message: Message): string | undefined {
   message.consumeAll(NOTE_EDGE);
-  message.consume(LEADING_PREPOSITION);
-  return extractTitle(message);
+  return listTerms(message).length > 0 ? extractTitle(message) : undefined;
 }
 
 /** An income may have an expense category only when it is a refund. */
