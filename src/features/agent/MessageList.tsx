@@ -21,7 +21,7 @@ const MessageContent = memo(function MessageContent({ message, isSending }: Cont
   // The request in progress may be a correction of this proposal.
   if (proposal)
     return <ProposalMessage message={{ ...message, proposal }} isDisabled={isSending} />;
-  if (query) return <AnswerCard query={query} />;
+  if (query) return <AnswerCard query={query} reply={text} />;
   return (
     <AgentBubble>
       <Text selectable>{text}</Text>

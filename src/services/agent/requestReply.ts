@@ -1,6 +1,8 @@
 import type { AgentResponse } from '@/api/agentApi';
 import { TimeoutError } from '@/api/apiErrors';
 import { closeProposal, insertMessage } from '@/database/repositories/agentRepository';
+import type { WriteTransaction } from '@/database/types';
+import { isJsonEqual } from '@/domain/agent/isJsonEqual';
 import { hasExpired } from '@/domain/agent/proposalState';
 import { DomainError } from '@/domain/errors';
 
@@ -30,6 +32,20 @@ function cancelsEchoedDraft(response: AgentResponse): boolean {
   return 'isCancellation' in response && response.isCancellation === true;
 }
 
+async function storeResponse(
+  tx: WriteTransaction,
+  response: AgentResponse,
+  draftMessage: AgentMessage | null,
+): Promise<void> {
+  const fields = toMessageFields(response);
+  if (draftMessage?.proposal) {
+    if (cancelsEchoedDraft(response)) await closeProposal(tx, draftMessage.id, 'cancelled');
+    // An unchanged draft stays with its proposal, so that a later correction cancels that proposal.
+    else if (!fields.proposal && isJsonEqual(fields.draft, draftMessage.draft)) fields.draft = null;
+  }
+  await insertMessage(tx, fields);
+}
+
 function rethrowAgentError(error: unknown): never {
   if (error instanceof TimeoutError) throw new DomainError('The server took too long to answer.');
   return rethrowRequestError(error);
@@ -55,9 +71,6 @@ export async function requestReply(services: AppServices): Promise<void> {
     const [latestMessage] = await listMessages(tx.db, 1);
     // The history may have been cleared during the request.
     if (latestMessage?.id !== userMessage.id) return;
-    if (draftMessage && cancelsEchoedDraft(response)) {
-      await closeProposal(tx, draftMessage.id, 'cancelled');
-    }
-    await insertMessage(tx, toMessageFields(response));
+    await storeResponse(tx, response, draftMessage);
   });
 }

@@ -7,12 +7,14 @@ import { BudgetAnswer } from './BudgetAnswer';
 import { SpendingAnswer } from './SpendingAnswer';
 import { StreakAnswer } from './StreakAnswer';
 
-function renderAnswer(query: AgentQuery) {
+type Props = { query: AgentQuery; reply: string };
+
+function renderAnswer({ query, reply }: Props) {
   switch (query.type) {
     case 'balance':
       return <BalanceAnswer {...query} />;
     case 'spending':
-      return <SpendingAnswer {...query} />;
+      return <SpendingAnswer query={query} reply={reply} />;
     case 'budget':
       return <BudgetAnswer {...query} />;
     case 'agenda':
@@ -23,6 +25,6 @@ function renderAnswer(query: AgentQuery) {
 }
 
 /** An answer is read from the local database, and follows later changes to it. */
-export function AnswerCard({ query }: { query: AgentQuery }) {
-  return <AgentBubble isWide>{renderAnswer(query)}</AgentBubble>;
+export function AnswerCard(props: Props) {
+  return <AgentBubble isWide>{renderAnswer(props)}</AgentBubble>;
 }

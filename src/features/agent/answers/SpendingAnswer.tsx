@@ -16,7 +16,13 @@ import { readSpendingAnswer, type SpendingSummary } from '@/services/agent/answe
 
 import { BudgetBar } from './BudgetAnswer';
 
-export function SpendingAnswer(query: QueryOf<'spending'>) {
+type Props = {
+  query: QueryOf<'spending'>;
+  /** The server's text, which says when a category or account was not recognized. */
+  reply: string;
+};
+
+export function SpendingAnswer({ query, reply }: Props) {
   const { navigate } = useNavigation();
   const today = useToday();
   const { formatAmount } = useFormatters();
@@ -42,6 +48,7 @@ export function SpendingAnswer(query: QueryOf<'spending'>) {
     return (
       <Touchable onPress={() => navigate('TransactionList', { title, filter })}>
         <VStack gap="sm">
+          {!progress && <Text color="textSecondary">{reply}</Text>}
           <Text>
             You’ve spent <Text weight="bold">{formatList(formatAmounts(amounts))}</Text>
             {progress && ` of ${formatAmount(progress.amountMinor, progress.budget.currency)}`}.
