@@ -8,7 +8,12 @@ import { useHideSnackbarOnMount } from '@/stores/snackbarStore';
 import { useValidatedForm, type FormOptions, type ValidatedForm } from './useValidatedForm';
 import { useConfirm } from '../sheets/useConfirm';
 
-export type EditorForm<Values> = ValidatedForm<Values> & {
+type EditorOptions<Values, Output> = FormOptions<Values, Output> & {
+  /** The default values hold input from elsewhere, such as quick add, which closing would lose. */
+  hasCarriedInput?: boolean;
+};
+
+type EditorForm<Values> = ValidatedForm<Values> & {
   /** Leaves the screen without asking about unsaved changes. */
   closeEditor(): void;
   /** After a deletion: also leaves the record's detail screen, when the editor is above it. */
@@ -21,8 +26,9 @@ export type EditorForm<Values> = ValidatedForm<Values> & {
  */
 export function useEditorForm<Values extends FieldValues, Output>({
   onSubmit,
+  hasCarriedInput = false,
   ...options
-}: FormOptions<Values, Output>): EditorForm<Values> {
+}: EditorOptions<Values, Output>): EditorForm<Values> {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isClosingRef = useRef(false);
@@ -43,7 +49,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
     },
   });
 
-  usePreventRemove(form.isDirty, async ({ data }) => {
+  usePreventRemove(form.isDirty || hasCarriedInput, async ({ data }) => {
     const shouldClose =
       isClosingRef.current ||
       (await confirm({

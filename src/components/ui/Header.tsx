@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,9 +11,12 @@ type Props = { title: ReactNode; leading: ReactNode; trailing?: ReactNode };
 
 export function Header({ title, leading, trailing }: Props) {
   const insets = useSafeAreaInsets();
+  const [trailingWidth, setTrailingWidth] = useState(0);
+  // Equal sides keep the title centered beside any number of actions.
+  const sideStyle = { flexGrow: 1, flexBasis: Math.max(SIZES.touchTarget, trailingWidth) };
   return (
     <HStack style={[styles.header, { marginTop: insets.top }]}>
-      <HStack style={styles.side}>{leading}</HStack>
+      <HStack style={sideStyle}>{leading}</HStack>
       <View style={styles.title}>
         {typeof title === 'string' ? (
           <Text role="heading" variant="heading" numberOfLines={1}>
@@ -23,8 +26,10 @@ export function Header({ title, leading, trailing }: Props) {
           title
         )}
       </View>
-      <HStack justify="flex-end" style={styles.side}>
-        {trailing}
+      <HStack justify="flex-end" style={sideStyle}>
+        <HStack onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}>
+          {trailing}
+        </HStack>
       </HStack>
     </HStack>
   );
@@ -32,6 +37,5 @@ export function Header({ title, leading, trailing }: Props) {
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.header, paddingHorizontal: SPACING.xs },
-  side: { flexGrow: 1, flexBasis: SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

@@ -47,6 +47,7 @@ function ReminderForm({ reminder, occurrenceDate, initialValues }: FormProps) {
   const form = useEditorForm<ReminderFields, ReminderFields>({
     schema: reminderFieldsSchema,
     defaultValues: occurrence ?? createReminderDraft(now, initialValues),
+    hasCarriedInput: Boolean(initialValues?.title),
     onSubmit: (fields) =>
       reminder
         ? saveOccurrence({ type: 'reminder', baseline: reminder, occurrenceDate, fields })

@@ -52,6 +52,7 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
   const form = useEditorForm<TaskFields, TaskFields>({
     schema: taskFieldsSchema,
     defaultValues: occurrence ?? createTaskDraft(today, initialValues),
+    hasCarriedInput: Boolean(initialValues?.title),
     onSubmit: (fields) =>
       task
         ? saveOccurrence({ type: 'task', baseline: task, occurrenceDate, fields })
