@@ -4,6 +4,7 @@ import { sendMessages } from './conversation.js';
 
 const CASES_BY_TYPE = {
   create_task: [
+    ['buy 6 eggs today', { title: 'Buy 6 eggs' }],
     [
       'pay rent on the 1st of every month',
       { title: 'Pay rent', dueAt: '2027-04-01T00:00', isAllDay: true },
@@ -18,6 +19,7 @@ const CASES_BY_TYPE = {
     ['stick descale kettle on my to-do list', { title: 'Descale kettle', dueAt: null }],
   ],
   create_reminder: [
+    ['wake me up at 5:45 tomorrow', { title: 'Wake up', fireAt: '2027-03-11T05:45' }],
     ['ping me friday 5pm to send the timesheet', { title: 'Send the timesheet' }],
     ['remind me at noon to cancel the trial', { title: 'Cancel the trial' }],
     ['remind me to add a habit tomorrow at 9', { title: 'Add a habit' }],
@@ -29,6 +31,7 @@ const CASES_BY_TYPE = {
     ['save "boiler code 4471" to my notes', { body: 'boiler code 4471' }],
   ],
   create_habit: [
+    ['habit: study mon-fri, remind me at 8pm', { name: 'Study', reminderTime: '20:00' }],
     [
       'read every weekday at 9pm as a habit',
       { name: 'Read', weekdays: [1, 2, 3, 4, 5], reminderTime: '21:00' },
@@ -96,6 +99,7 @@ const CASES_BY_TYPE = {
     ['called the plumber', { taskId: 'Call the plumber' }],
   ],
   reschedule_task: [
+    ['move call the bank to 4', { taskId: 'Call the bank', time: '16:00' }],
     ['move design review to Friday', { taskId: 'Design review', date: '2027-03-12', time: null }],
     ['reschedule design reveiw to 3pm', { date: null, time: '15:00' }],
     ['can we do the design review on monday instead', { date: '2027-03-15' }],

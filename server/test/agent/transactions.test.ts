@@ -35,6 +35,11 @@ describe('create_transaction', () => {
     ['invoice came in, 1.2k into bank', { amountMinor: 120000, categoryId: 'Freelance' }],
     ['beers twenty five euros cash', { amountMinor: 2500 }],
     ['spnet 23 on grocceries from SAVING', { accountId: 'Savings', categoryId: 'Groceries' }],
+    ['twelve fifty for a burrito, cash', { amountMinor: 1250 }],
+    ['book 14.99 card', { amountMinor: 1499, note: 'Book' }],
+    ['birthday card 4 from cash', { type: 'expense', note: 'Birthday card' }],
+    ['paid rent 900 by bank transfer', { type: 'expense', accountId: 'Bank' }],
+    ['paid 25 for a kitchen timer with card', { note: 'Kitchen timer' }],
     ['taxi home 14 cash', { categoryId: 'Transport' }],
     ['taxi 14 cash under travel', { categoryId: 'Travel', note: 'Taxi' }],
   ])('parses "%s"', (text, fields) => {
@@ -66,6 +71,7 @@ describe('create_transaction', () => {
 
   it.each([
     ['add lunch 12 euros', 'Which account'],
+    ['add lunch to cash', 'How much'],
     ['add 50 to savings', 'expense, income or a transfer'],
     ['lunch 12 and coffee 4 cash', 'How much'],
     ['lunch 0 cash', 'above zero'],
@@ -82,6 +88,11 @@ describe('create_transaction', () => {
     expect(
       sendMessages('add lunch 12 to revolut', { accounts: [buildAccount('Main')] }).suggestions,
     ).toEqual(['Main']);
+  });
+
+  it.each(['my acme account', 'my acme card'])('selects no account for "%s"', (name) => {
+    const accounts = [buildAccount('Joint account'), buildAccount('Travel card', { type: 'card' })];
+    expect(sendMessages(`lunch 12 from ${name}`, { accounts }).reply).toContain('Which account');
   });
 
   it('suggests only the accounts that an ambiguous name matches', () => {

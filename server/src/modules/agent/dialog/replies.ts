@@ -45,7 +45,10 @@ export function answerSmallTalk(
   if (message.has(CANCELLATION)) {
     return draft
       ? { reply: 'Okay, cancelled. Nothing was saved.', isCancellation: true }
-      : { reply: 'There’s nothing to cancel.' };
+      : {
+          reply:
+            'There’s nothing waiting to cancel. You can delete a saved item on its own screen.',
+        };
   }
   if (draft && !draft.pendingSlot && (message.has(APPROVAL) || message.has(THANKS)))
     return { reply: 'Tap Confirm on the card to save it.', draft };

@@ -62,8 +62,8 @@ const UNSUPPORTED = definePattern(
   '^ (change|update|move|close) (my|the|that) WORD{0,2} (reminder|habit|transaction|expense|note|account|automation|alarm)',
 );
 const REMOVAL = definePattern(
-  '(^ WORD|and|so|please) (delete|remove|erase|cancel|clear)',
-  'deleted|removed|erased|cleared|cancelled|canceled',
+  '(^ (?! add|put|mark|move|finished|completed) WORD|and|so|please) (delete|remove|erase|cancel|clear)',
+  '(?<! ^|i|have|just) (deleted|removed|erased|cleared|cancelled|canceled)',
 );
 
 export function stripCourtesy(message: Message): void {

@@ -28,12 +28,14 @@ const ASPIRATION = definePattern(
 const TIMES = '(once|twice|(?<count> INTEGER) (times|x))';
 const DAILY_TARGET = definePattern(`${TIMES} ((a|per) day|(?= daily|every|each|on)|$)`);
 const WEEKLY_TARGET = definePattern(`(${TIMES}|INTEGER days) (a|per|each|every)? week`);
+const REMINDER_WORDS = definePattern('and? remind me|with a? reminder');
 const PER_DAY = definePattern('(a|per) day', '(starting|from) (today|now)');
 
 function extractDetails(message: Message, isFollowUp: boolean): Slots {
   const hasWeeklyTarget = message.consume(WEEKLY_TARGET) !== undefined;
   const target = message.consume(DAILY_TARGET);
   message.consumeAll(PER_DAY);
+  message.consume(REMINDER_WORDS);
   let recurrence = extractRecurrence(message);
   const weekdays = recurrence ? undefined : extractWeekdays(message);
   if (weekdays ?? hasWeeklyTarget) recurrence ??= { frequency: 'weekly', interval: 1, weekdays };

@@ -43,6 +43,7 @@ const EXTERNAL_TOPIC = definePattern(
     'news, weather, stock, stocks, price, traffic, bank, travel, traveling, travelling, email, emails, replies, posts, card',
   ),
 );
+const DEFAULT_TITLES = { 'Wake up': definePattern('wake me'), Alarm: definePattern('alarm') };
 const REPEATED_REQUEST = definePattern('^ to (remind me|set a reminder)');
 const LEADING_OBLIGATION = definePattern(`^ that? (${OBLIGATION}|i have (?= a|an))`);
 
@@ -58,10 +59,11 @@ export const createReminderIntent: Intent<'create_reminder'> = {
 
   parseRequest(message, context) {
     const schedule = extractSchedule(message, context);
+    const defaultTitle = message.findKey(DEFAULT_TITLES);
     message.consume(ANY_REQUEST);
     message.consume(REPEATED_REQUEST);
     message.consume(LEADING_OBLIGATION);
-    return { ...schedule, title: extractTitle(message) };
+    return { ...schedule, title: extractTitle(message) ?? defaultTitle };
   },
 
   parseFollowUp: (message, context, { slots }) => extractSchedule(message, context, slots),

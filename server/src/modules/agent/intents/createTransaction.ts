@@ -32,6 +32,7 @@ const REQUEST_WITHOUT_AMOUNT = definePattern(
   `(${TRANSFER_VERB}|${MOVE_VERB}) (some|my|the|of|over)* ${MONEY}`,
   `(${MONEY}|dollars|euros|pounds) (to be)? (moved|transfer|transferred|sent)`,
   `(${TRANSFER_VERB}|${MONEY}) ... (from|between) ... (account|accounts|savings|checking|bank|cash)`,
+  `^ ${LOG_VERB} my? (salary|wages|paycheck|bonus) $`,
   `^ (i|we)? have? just? (got paid|spent (some? money)? on)`,
 );
 const PURCHASE_WITHOUT_AMOUNT = definePattern('^ (i|we)? just? (bought|paid)');
@@ -41,11 +42,11 @@ const MONEY_VERB = definePattern(
   '^ i? (got|made) NUMBER WORD? (from|for|back)',
 );
 const ENTRY_VERB = definePattern(
-  `^ (${DESIRE}|${OBLIGATION}|i)? (${LOG_VERB}|${MOVE_VERB}|${SAVE_VERB})`,
+  `^ (${DESIRE}|${OBLIGATION}|i)? (${LOG_VERB} (?! buy|get|order|pick up|call)|${MOVE_VERB} (?= WORD? NUMBER)|${SAVE_VERB})`,
 );
 const PAYMENT = definePattern('^ (pay|buy)');
 const OTHER_REQUEST = definePattern(
-  `^ (${DESIRE}|${OBLIGATION}|give|start|set|turn|play|let|${ACTION_VERB} (?! NUMBER $|bill))`,
+  `^ (${DESIRE}|${OBLIGATION}|give|start|set|turn|play|let|(?! (book|phone|water) (NUMBER|bill)) ${ACTION_VERB})`,
 );
 const OTHER_TOPIC = definePattern(
   defineWords(
@@ -71,6 +72,16 @@ function findEvidence(message: Message, context: AgentContext) {
   return { isMoney, hasAccount, termCount: listTerms(message).length };
 }
 
+/** True for "add lunch to cash", which lacks only the amount. */
+function namesCategoryAndAccount(message: Message, context: AgentContext): boolean {
+  const hasAccount = extractAccounts(message, context).some(({ role }) => role);
+  if (!hasAccount || !findCategory(message, context.categories)) return false;
+  return (
+    (extractPastMoment(message, context).date ?? '') <= getToday(context) &&
+    !message.has(OTHER_TOPIC)
+  );
+}
+
 export const createTransactionIntent: Intent<'create_transaction'> = {
   type: 'create_transaction',
 
@@ -78,7 +89,8 @@ export const createTransactionIntent: Intent<'create_transaction'> = {
     if (message.has(REQUEST_WITHOUT_AMOUNT)) return !message.has(OTHER_TOPIC);
     if (message.has(MONEY_VERB))
       return listAmounts(message, context).length > 0 && !message.has(OTHER_TOPIC);
-    return message.has(ENTRY_VERB) && findEvidence(message, context)?.isMoney === true;
+    if (!message.has(ENTRY_VERB)) return false;
+    return findEvidence(message, context)?.isMoney ?? namesCategoryAndAccount(message, context);
   },
 
   isImplied(message, context) {

@@ -27,6 +27,7 @@ const REQUEST = definePattern(
   `^ start? a? ${DURATION} of? focus`,
   '^ time (me|my)',
 );
+const PURCHASE = definePattern('spent|paid|bought');
 const POMODORO = definePattern('pomodoro');
 const BARE_MINUTES = definePattern('(?<count> INTEGER) (?! am|pm|oclock)');
 const REQUEST_WORDS = definePattern(
@@ -48,7 +49,7 @@ function extractDetails(message: Message, context: AgentContext): Slots {
 
 export const startTimerIntent: Intent<'start_timer'> = {
   type: 'start_timer',
-  isRequested: (message) => message.has(REQUEST),
+  isRequested: (message) => message.has(REQUEST) && !message.has(PURCHASE),
   parseRequest: extractDetails,
   parseFollowUp: extractDetails,
 

@@ -22,6 +22,14 @@ const LEAD_IN = definePattern(
   `((?<source> ${SOURCE})|(?<destination> ${DESTINATION})|on) (my|the|our)? $`,
   '(my|our) $',
 );
+const OTHER_MEANING = definePattern(
+  '(birthday|christmas|greeting|sim|sd|memory) card',
+  '(bank|visa|card) (fee|fees|charge|holiday|application)',
+);
+/** Precedes "card" in "from my Acme card", which must not select the user's only card. */
+const UNKNOWN_QUALIFIER = definePattern(
+  '(from|using|via|(with|on|to) my) my? (?! my|the|our|a|credit|debit|main|usual) WORD (?= MASK) $',
+);
 const ACCOUNT_NOUN = definePattern('^ (account|card)');
 
 /** Finds words such as "card" that name an account by its type. */
@@ -43,7 +51,16 @@ function listTypeMentions(message: Message, { accounts }: AgentContext): Mention
 
 function consumeMention(message: Message, { start, end, ids, isFullName }: Mention) {
   const isUnconsumed = (index: number) => message.words[index] !== MASK;
-  if (!isUnconsumed(start)) return [];
+  const isGenericNoun = !isFullName && message.words[start] === 'account';
+  if (!isUnconsumed(start) || isGenericNoun) return [];
+  const qualifier =
+    message.words[start] === 'card' && isUnconsumed(start - 1)
+      ? message.slice(0, start).find(UNKNOWN_QUALIFIER)
+      : undefined;
+  if (qualifier) {
+    message.mask({ start: qualifier.start, end });
+    return { start, ids: [], role: undefined };
+  }
   const leadIn = isUnconsumed(start - 1) ? message.slice(0, start).find(LEAD_IN) : undefined;
   const hasNoun = isUnconsumed(end) && message.slice(end).has(ACCOUNT_NOUN);
   const isLast = message.slice(end).getRemainingText() === '' && leadIn?.phrase !== 'on';
@@ -58,10 +75,12 @@ function consumeMention(message: Message, { start, end, ids, isFullName }: Menti
 
 /** Consumes each account's name with its preposition, and returns them in message order. */
 export function extractAccounts(message: Message, context: AgentContext): AccountMention[] {
-  const byName = listMentions(message, context.accounts).flatMap((mention) =>
+  const candidates = message.clone();
+  candidates.consumeAll(OTHER_MEANING);
+  const byName = listMentions(candidates, context.accounts).flatMap((mention) =>
     consumeMention(message, mention),
   );
-  const byType = listTypeMentions(message, context).flatMap((mention) =>
+  const byType = listTypeMentions(candidates, context).flatMap((mention) =>
     consumeMention(message, mention),
   );
   return [...byName, ...byType].sort((left, right) => left.start - right.start);

@@ -49,7 +49,7 @@ function maskNonAmounts(message: Message, { accounts }: AgentContext): Message {
   return remainder;
 }
 
-/** Reads "12.50", "1 200" and "2.5k". */
+/** Reads "12.50", "twelve fifty", "1 200" and "2.5k". */
 function readNumber(message: Message, start: number, locale: string) {
   const { words } = message;
   let numeral = words[start] ?? '';
@@ -62,6 +62,10 @@ function readNumber(message: Message, start: number, locale: string) {
   ) {
     numeral += words[end++];
   }
+  const isSpokenPrice =
+    /^\d\d? [1-9]\d$/.test(`${numeral} ${words[end]}`) &&
+    !/\d/.test(message.getTypedText({ start, end: end + 1 }));
+  if (isSpokenPrice) return { decimal: `${numeral}.${words[end]}`, end: end + 1 };
   const decimal = parseDecimal(numeral, locale);
   if (decimal === undefined) return undefined;
   if (words[end] !== 'k') return { decimal, end };

@@ -40,11 +40,12 @@ const NAMED_TIME = definePattern(
 const DAY_PART_PATTERNS = [
   `${PREPOSITION}? (?<name> tonight)`,
   `${PREPOSITION}? (?<modifier> this|last) (?<name> ${DAY_PART})`,
-  `(in the|at|(?<= MASK|tomorrow|yesterday|${WEEKDAY})) (?<name> ${DAY_PART}|mornings|afternoons|evenings|nights)`,
+  `(in the|at|^ (?= ${DAY_PART} $)|(?<= MASK|tomorrow|yesterday|${WEEKDAY})) (?<name> ${DAY_PART}|mornings|afternoons|evenings|nights)`,
 ].map((source) => definePattern(source));
-const EVENING_ACTIVITY = definePattern(
-  defineWords('dinner, supper, drinks, party, movie, cinema, concert, bed, pub'),
-);
+const ACTIVITIES_BY_MERIDIEM = {
+  am: definePattern('wake|get up|breakfast'),
+  pm: definePattern(defineWords('dinner, supper, drinks, party, movie, cinema, concert, bed, pub')),
+};
 
 function listClockTimes(groups: Groups, impliedMeridiem: string | undefined): string[] {
   const { hour: numeral = '', fraction = '' } = groups;
@@ -76,7 +77,7 @@ export function extractTime(message: Message, allowsBareHour: boolean): TimeRead
   const { name = '', modifier } = extractDayPart(message);
   const dayPartTime = NAMED_TIMES[name.replace(/s$/, '')];
   const dayOffset = name === 'tonight' ? 0 : { this: 0, last: -1 }[modifier ?? ''];
-  const activityMeridiem = message.has(EVENING_ACTIVITY) ? 'pm' : undefined;
+  const activityMeridiem = message.findKey(ACTIVITIES_BY_MERIDIEM);
   const dayPartMeridiem = name.startsWith('morning') ? 'am' : 'pm';
 
   for (const pattern of allowsBareHour ? [...CLOCK_PATTERNS, BARE_HOUR] : CLOCK_PATTERNS) {

@@ -26,7 +26,7 @@ import {
 type TransactionType = Slots['transactionType'];
 export type TimingExtractor = (message: Message, context: AgentContext) => Slots;
 
-const TYPE_CUES = { income: INCOME_CUE, transfer: TRANSFER_CUE, expense: EXPENSE_CUE };
+const TYPE_CUES = { income: INCOME_CUE, expense: EXPENSE_CUE, transfer: TRANSFER_CUE };
 const WITHDRAWAL = definePattern(WITHDRAW_VERB);
 const MOVEMENT = definePattern(`${SAVE_VERB}|put|move|moved|sent|stash`);
 const PAYDAY = definePattern('(got|get|been|was) paid');

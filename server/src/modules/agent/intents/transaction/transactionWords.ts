@@ -34,6 +34,6 @@ export const INCOME_TOPIC = definePattern(
   ),
 );
 export const TRANSFER_CUE = definePattern(
-  `${TRANSFER_VERB}|${WITHDRAW_VERB}`,
+  `(${TRANSFER_VERB}|${WITHDRAW_VERB}) (?! fee)`,
   `^ (${DESIRE}|${OBLIGATION}|i)? (move|moved|send|shift|wire|save|saved|set aside|put aside|put away)`,
 );
