@@ -67,10 +67,11 @@ export function TransactionList({
         amountMinor: incomeMinor - spendingMinor,
       }),
     );
-    // The total leaves out transfers, so beside a running balance it would look wrong.
-    const detail = account
-      ? undefined
-      : formatAmounts(netAmounts, { showsPlusSign: true }).join(' · ');
+    // The total leaves out transfers and trades, so it would look wrong for an account or a holding.
+    const detail =
+      account || filter.holdingId
+        ? undefined
+        : formatAmounts(netAmounts, { showsPlusSign: true }).join(' · ');
     const title = formatDay(date, 'ddd D MMMM');
     return date > today
       ? { title: `Upcoming · ${title}`, titleColor: 'cyan', detail }

@@ -1,4 +1,4 @@
-import { getBudgetWindow, getPeriodStart } from '@/domain/finance/budgetWindow';
+import { getCalendarPeriod } from '@/domain/finance/analyticsPeriod';
 import { formatDateRange } from '@/domain/finance/formatDateRange';
 import { addDays, type DateRange } from '@/domain/time/localTime';
 import { useToday } from '@/hooks/useClock';
@@ -33,11 +33,7 @@ export function useDateRangePicker() {
 
   return async (): Promise<DateRange | undefined> => {
     const presetOptions = PRESETS.map(({ label, period, offset }) => {
-      const value = getBudgetWindow(
-        { period, startDate: getPeriodStart(period, today, weekStart) },
-        today,
-        offset,
-      );
+      const value = getCalendarPeriod(period, today, weekStart, offset);
       return { label, value, description: formatDateRange(value, today) };
     });
     const selected = await pickOption<DateRange | 'custom'>({

@@ -17,7 +17,7 @@ import type { DatabaseHandle } from '../types';
 export type CategoryTotals = TransactionTotals & { categoryId: string | null };
 export type PeriodTotals = TransactionTotals & { startDate: LocalDate };
 
-const PERIOD_STARTS = {
+export const PERIOD_STARTS = {
   day: sql<LocalDate>`substr(${transactions.occurredAt}, 1, 10)`,
   month: sql<LocalDate>`substr(${transactions.occurredAt}, 1, 8) || '01'`,
 };
@@ -26,19 +26,21 @@ function sumFlow(flow: CashFlow, amount: SQL): SQL<number> {
   return sql`coalesce(sum(${amount}) filter (where ${CASH_FLOW} = ${flow}), 0)`;
 }
 
+export const INCOME_SUM = sumFlow('income', sql`${transactions.amountMinor}`);
+export const SPENDING_SUM = sumFlow(
+  'spending',
+  sql`iif(${transactions.type} = 'expense', ${transactions.amountMinor}, -${transactions.amountMinor})`,
+);
+
 function selectTotals<Key>(db: DatabaseHandle, condition: SQL | undefined, groupKey: SQL<Key>) {
-  const { type, amountMinor } = transactions;
   return (
     db
       .select({
         groupKey,
         totals: {
           currency: accounts.currency,
-          spendingMinor: sumFlow(
-            'spending',
-            sql`iif(${type} = 'expense', ${amountMinor}, -${amountMinor})`,
-          ),
-          incomeMinor: sumFlow('income', sql`${amountMinor}`),
+          spendingMinor: SPENDING_SUM,
+          incomeMinor: INCOME_SUM,
           transactionCount: count(),
         },
       })

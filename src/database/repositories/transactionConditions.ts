@@ -55,7 +55,7 @@ function involvesAccount(accountId: string): SQL | undefined {
   return or(eq(transactions.accountId, accountId), eq(transactions.toAccountId, accountId));
 }
 
-function hasCurrency(currency: string): SQL {
+export function hasCurrency(currency: string): SQL {
   return sql`${transactions.accountId} in (select id from ${accounts} where currency = ${currency})`;
 }
 
@@ -79,14 +79,26 @@ async function buildSearchCondition(
   );
 }
 
+async function buildCategoryCondition(
+  db: DatabaseHandle,
+  { categoryId, exactCategoryId }: TransactionFilter,
+): Promise<SQL | undefined> {
+  if (categoryId === undefined) return undefined;
+  const tree = await getCategoryTree(db);
+  const exactCategory = categoryId === exactCategoryId && findCategory(tree, categoryId);
+  return exactCategory ? resolvesToOneOf(tree, [exactCategory]) : isInCategory(tree, categoryId);
+}
+
 export async function buildFilterCondition(
   db: DatabaseHandle,
-  { range, accountId, categoryId, type, flow, currency, search }: TransactionFilter,
+  filter: TransactionFilter,
 ): Promise<SQL | undefined> {
+  const { range, accountId, holdingId, type, flow, currency, search } = filter;
   return and(
     range && isInDateRange(range),
     accountId === undefined ? undefined : involvesAccount(accountId),
-    categoryId === undefined ? undefined : isInCategory(await getCategoryTree(db), categoryId),
+    await buildCategoryCondition(db, filter),
+    holdingId === undefined ? undefined : eq(transactions.holdingId, holdingId),
     type && eq(transactions.type, type),
     flow && eq(CASH_FLOW, flow),
     currency === undefined ? undefined : hasCurrency(currency),

@@ -44,7 +44,7 @@ export function getBudgetPercent(usage: BudgetUsage): number {
 export function calculateBudgetProgress(
   { budget, category }: CategoryBudget,
   window: DateRange,
-  totals: readonly TransactionTotals[],
+  totals: readonly Pick<TransactionTotals, 'currency' | 'spendingMinor'>[],
 ): BudgetProgress {
   const amountMinor = getBudgetAmount(budget, window.to);
   const spentMinor =
@@ -66,7 +66,10 @@ export function calculateBudgetProgress(
 function isNestedUnder(tree: CategoryTree, inner: CategoryBudget, outer: CategoryBudget): boolean {
   if (inner.budget.currency !== outer.budget.currency) return false;
   if (inner.category.id !== outer.category.id) {
-    return isWithinCategory(tree, inner.category.id, outer.category.id);
+    return (
+      inner.category.depth > outer.category.depth &&
+      isWithinCategory(tree, inner.category.id, outer.category.id)
+    );
   }
   const periodDifference =
     PERIODS_BY_LENGTH.indexOf(outer.budget.period) - PERIODS_BY_LENGTH.indexOf(inner.budget.period);

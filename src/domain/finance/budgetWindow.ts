@@ -42,6 +42,21 @@ export function getBudgetWindow(
   };
 }
 
+/** Returns up to `windowCount` windows since `startDate`, ending with the one that contains `date`. */
+export function listRecentWindows(
+  schedule: BudgetSchedule,
+  date: LocalDate,
+  windowCount: number,
+): DateRange[] {
+  const lastIndex = getWindowIndex(schedule, date);
+  const windows: DateRange[] = [];
+  for (let index = Math.max(0, lastIndex + 1 - windowCount); index <= lastIndex; index += 1) {
+    const from = windows.at(-1)?.to ?? getWindowStart(schedule, index);
+    windows.push({ from, to: getWindowStart(schedule, index + 1) });
+  }
+  return windows;
+}
+
 /** Returns the first day of the calendar week, month or year that contains `date`. */
 export function getPeriodStart(
   period: BudgetPeriod,

@@ -12,6 +12,8 @@ export const holdingFieldsSchema = z.object({
 });
 
 export type HoldingFields = z.output<typeof holdingFieldsSchema>;
+/** The use cases set `priceUpdatedAt`. */
+export type HoldingInput = Omit<HoldingFields, 'priceUpdatedAt'>;
 export type Holding = RecordMetadata & HoldingFields;
 
 /** Multiplies in exact decimal arithmetic and rounds once, half up. */

@@ -11,12 +11,18 @@ export type TransactionFilter = {
   accountId?: string;
   /** Includes descendants and replaced categories. Null selects uncategorized transactions. */
   categoryId?: string | null;
+  /** While `categoryId` equals this id, that category's descendants are excluded. */
+  exactCategoryId?: string;
+  holdingId?: string;
   type?: TransactionType;
   flow?: CashFlow;
   currency?: string;
   /** Matches the note, the category's or account's name, or the amount as read in `locale`. */
   search?: { text: string; locale: string };
 };
+
+/** A filter for one period and one currency, and optionally one account in that currency. */
+export type AnalyticsFilter = { range: DateRange; currency: string; accountId?: string };
 
 export type TransactionTotals = {
   currency: string;

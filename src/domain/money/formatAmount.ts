@@ -1,7 +1,7 @@
 import { getCurrencyExponent } from './currencies';
 import { getDecimalSeparator } from './parseAmount';
 
-const MINUS_SIGN = '−';
+export const MINUS_SIGN = '−';
 
 export type AmountFormatOptions = {
   /** Prefixes a positive amount with "+". */

@@ -1,6 +1,6 @@
 import { getCurrencyExponent } from './currencies';
 
-const MAX_INTEGER_DIGITS = 12;
+export const MAX_INTEGER_DIGITS = 12;
 const IGNORED_CHARACTERS = /[\s'’$¢£¥\u20a0-\u20c0]/g;
 const SIGN = /^[-−–+]/;
 const SEPARATOR = /[.,]/g;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { parseAmount } from './parseAmount';
 
-type AmountFieldInput = { text: string; currency: string; locale: string; field: string };
+type AmountFieldInput = { text: string; currency: string; locale: string; field?: string };
 
 /** For a form schema's transform: returns minor units, or adds the parse error to `field`. */
 export function parseAmountField(
@@ -11,6 +11,13 @@ export function parseAmountField(
 ): number {
   const parsed = parseAmount(text, currency, locale);
   if ('amountMinor' in parsed) return parsed.amountMinor;
-  context.addIssue({ code: 'custom', message: parsed.error, path: [field] });
+  context.addIssue({ code: 'custom', message: parsed.error, path: field ? [field] : [] });
   return z.NEVER;
+}
+
+/** A schema that reads one field's text as minor units. */
+export function createAmountTextSchema(currency: string, locale: string) {
+  return z
+    .string()
+    .transform((text, context) => parseAmountField(context, { text, currency, locale }));
 }

@@ -6,6 +6,7 @@ import type { TransactionFilter } from '@/domain/finance/transactionFilter';
 import { AccountDetailScreen } from '@/features/accounts/AccountDetailScreen';
 import { AccountEditScreen } from '@/features/accounts/AccountEditScreen';
 import { AccountsScreen } from '@/features/accounts/AccountsScreen';
+import { AnalyticsScreen } from '@/features/analytics/AnalyticsScreen';
 import { BudgetDetailScreen } from '@/features/budgets/BudgetDetailScreen';
 import { BudgetEditScreen } from '@/features/budgets/BudgetEditScreen';
 import { BudgetsScreen } from '@/features/budgets/BudgetsScreen';
@@ -13,6 +14,10 @@ import { CategoriesScreen } from '@/features/categories/CategoriesScreen';
 import { CategoryChangesScreen } from '@/features/categories/CategoryChangesScreen';
 import { CategoryDetailScreen } from '@/features/categories/CategoryDetailScreen';
 import { CategoryEditScreen } from '@/features/categories/CategoryEditScreen';
+import { HoldingDetailScreen } from '@/features/investments/HoldingDetailScreen';
+import { HoldingEditScreen } from '@/features/investments/HoldingEditScreen';
+import { InvestmentsScreen } from '@/features/investments/InvestmentsScreen';
+import { PriceUpdateScreen } from '@/features/investments/PriceUpdateScreen';
 import { TransactionEditScreen } from '@/features/transactions/TransactionEditScreen';
 import { TransactionListScreen } from '@/features/transactions/TransactionListScreen';
 import { TransactionsScreen } from '@/features/transactions/TransactionsScreen';
@@ -36,6 +41,9 @@ export type FinanceRoutes = {
   CategoryDetail: { categoryId: string };
   CategoryEdit: { categoryId?: string; initialValues?: Partial<CategoryFields> };
   CategoryChanges: undefined;
+  HoldingDetail: { holdingId: string };
+  HoldingEdit: { holdingId?: string };
+  PriceUpdate: undefined;
 };
 
 export const FINANCE_TABS: TopTabDefinition<keyof FinanceTabs>[] = [
@@ -48,6 +56,8 @@ export const FINANCE_TABS: TopTabDefinition<keyof FinanceTabs>[] = [
   },
   { name: 'Budgets', label: 'Budgets', path: 'budgets', component: BudgetsScreen },
   { name: 'Categories', label: 'Categories', path: 'categories', component: CategoriesScreen },
+  { name: 'Analytics', label: 'Analytics', path: 'analytics', component: AnalyticsScreen },
+  { name: 'Investments', label: 'Investments', path: 'investments', component: InvestmentsScreen },
 ];
 
 export const FINANCE_SCREENS: ScreenDefinitions<FinanceRoutes> = {
@@ -60,4 +70,7 @@ export const FINANCE_SCREENS: ScreenDefinitions<FinanceRoutes> = {
   CategoryDetail: { component: CategoryDetailScreen, path: 'categories/:categoryId' },
   CategoryEdit: { component: CategoryEditScreen, isForm: true },
   CategoryChanges: { component: CategoryChangesScreen, path: 'category-changes' },
+  HoldingDetail: { component: HoldingDetailScreen, path: 'investments/:holdingId' },
+  HoldingEdit: { component: HoldingEditScreen, isForm: true },
+  PriceUpdate: { component: PriceUpdateScreen, isForm: true },
 };

@@ -1,6 +1,6 @@
 import { findStoredRecord, getRecord, RecordNotFoundError } from '@/database/readRecords';
 import { getAccountBalance, isAccountUsed } from '@/database/repositories/accountRepository';
-import type { WriteTransaction } from '@/database/types';
+import type { DatabaseHandle, WriteTransaction } from '@/database/types';
 import {
   deleteRecord,
   insertRecord,
@@ -9,6 +9,23 @@ import {
 } from '@/database/write/writeRecords';
 import { DomainError } from '@/domain/errors';
 import type { Account, AccountFields, AccountInput } from '@/domain/finance/account';
+
+/** Throws a DomainError for `field` unless account `id` is active or equals `storedId`. */
+export async function validateAccount(
+  db: DatabaseHandle,
+  field: string,
+  id: string | null,
+  storedId?: string | null,
+): Promise<Account> {
+  const account = id === null ? null : await findStoredRecord(db, 'account', id);
+  if (account === null) throw new DomainError('Choose an account', field);
+  if (id === storedId) return account;
+  if (account.deletedAt !== null) {
+    throw new DomainError(`The account ${account.name} has been deleted`, field);
+  }
+  if (account.archived) throw new DomainError(`The account ${account.name} is archived`, field);
+  return account;
+}
 
 export function createAccount(tx: WriteTransaction, input: AccountInput): Promise<Account> {
   return insertRecord(tx, 'account', input);

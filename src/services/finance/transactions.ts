@@ -1,10 +1,9 @@
-import { findRecord, findStoredRecord, getRecord } from '@/database/readRecords';
+import { findRecord, getRecord } from '@/database/readRecords';
 import { getCategoryTree } from '@/database/repositories/categoryRepository';
 import type { DatabaseHandle, WriteTransaction } from '@/database/types';
 import { deleteRecord, insertRecord, updateRecord } from '@/database/write/writeRecords';
 import { DomainError, parseInput } from '@/domain/errors';
 import type { DomainEvent } from '@/domain/events';
-import type { Account } from '@/domain/finance/account';
 import { findCategory, type CategoryTree } from '@/domain/finance/categoryTree';
 import {
   transactionFieldsSchema,
@@ -13,22 +12,7 @@ import {
   type TransactionInput,
 } from '@/domain/finance/transaction';
 
-async function validateAccount(
-  db: DatabaseHandle,
-  field: 'accountId' | 'toAccountId',
-  fields: TransactionFields,
-  stored: Transaction | undefined,
-): Promise<Account> {
-  const id = fields[field];
-  const account = id === null ? null : await findStoredRecord(db, 'account', id);
-  if (account === null) throw new DomainError('Choose an account', field);
-  if (id === stored?.[field]) return account;
-  if (account.deletedAt !== null) {
-    throw new DomainError(`The account ${account.name} has been deleted`, field);
-  }
-  if (account.archived) throw new DomainError(`The account ${account.name} is archived`, field);
-  return account;
-}
+import { validateAccount } from './accounts';
 
 /** Returns the resolved `categoryId`. An income may have an expense category: it is a refund. */
 function validateCategory(
@@ -55,10 +39,15 @@ export async function validateTransaction(
   stored?: Transaction,
 ): Promise<TransactionFields> {
   const fields = parseInput(transactionFieldsSchema, input);
-  const account = await validateAccount(db, 'accountId', fields, stored);
+  const account = await validateAccount(db, 'accountId', fields.accountId, stored?.accountId);
 
   if (fields.type === 'transfer') {
-    const toAccount = await validateAccount(db, 'toAccountId', fields, stored);
+    const toAccount = await validateAccount(
+      db,
+      'toAccountId',
+      fields.toAccountId,
+      stored?.toAccountId,
+    );
     if (toAccount.id === account.id) {
       throw new DomainError('Choose two different accounts', 'toAccountId');
     }

@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme, type ColorName } from '@/theme';
+
+export function LegendSwatch({ color }: { color: ColorName }) {
+  return <View style={[styles.swatch, { backgroundColor: useTheme().colors[color] }]} />;
+}
+
+const styles = StyleSheet.create({ swatch: { width: 9, height: 9, borderRadius: 3 } });
