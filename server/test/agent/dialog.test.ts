@@ -78,6 +78,8 @@ describe('refusals', () => {
     'delete my reminders',
     'pause the pomodoro',
     'Sam owes me 20 euros',
+    '73 euros in yen',
+    'get me a taxi to the harbour tomorrow at 5',
     'spent 30 minutes on the report',
     '🙂',
   ])('starts no draft for "%s"', (text) => {

@@ -4,6 +4,8 @@ import { sendMessages } from './conversation.js';
 
 const CASES_BY_TYPE = {
   create_task: [
+    ['update my tasks with oil the gate', { title: 'Oil the gate' }],
+    ['I need to do the ironing tomorrow', { title: 'Do the ironing' }],
     ['buy 6 eggs today', { title: 'Buy 6 eggs' }],
     [
       'pay rent on the 1st of every month',
@@ -19,6 +21,7 @@ const CASES_BY_TYPE = {
     ['stick descale kettle on my to-do list', { title: 'Descale kettle', dueAt: null }],
   ],
   create_reminder: [
+    ['I don’t want to forget the cake at 4', { title: 'Cake' }],
     ['wake me up at 5:45 tomorrow', { title: 'Wake up', fireAt: '2027-03-11T05:45' }],
     ['ping me friday 5pm to send the timesheet', { title: 'Send the timesheet' }],
     ['remind me at noon to cancel the trial', { title: 'Cancel the trial' }],
@@ -90,6 +93,8 @@ const CASES_BY_TYPE = {
     ['diary yesterday: fixed the bike', { date: '2027-03-09', text: 'Fixed the bike' }],
   ],
   start_timer: [
+    ['let me know when 11 minutes is up', { durationSec: 660 }],
+    ['9 min timer so the rice doesn’t burn', { durationSec: 540 }],
     ['timer 1h30', { mode: 'countdown', durationSec: 5400 }],
     ['pomodoro for design review', { durationSec: 1500, taskId: 'Design review' }],
     ['start the stopwatch', { mode: 'stopwatch', durationSec: null }],

@@ -12,7 +12,8 @@ import { createTaskIntent, hasTaskLabel } from '../intents/createTask.js';
 import { createTransactionIntent } from '../intents/createTransaction.js';
 import type { Intent } from '../intents/intent.js';
 import { rescheduleTaskIntent } from '../intents/rescheduleTask.js';
-import { startTimerIntent } from '../intents/startTimer.js';
+import { hasTimerLabel, startTimerIntent } from '../intents/startTimer.js';
+import { isServiceRequest } from '../intents/serviceRequests.js';
 import { agendaQuery } from '../queries/agenda.js';
 import { balanceQuery } from '../queries/balance.js';
 import { budgetQuery } from '../queries/budget.js';
@@ -51,6 +52,7 @@ export function findRequestedIntent(
   context: AgentContext,
 ): AnyIntent | undefined {
   if (hasTaskLabel(message)) return createTaskIntent;
+  if (hasTimerLabel(message)) return startTimerIntent;
   const intents = hasReminderLabel(message)
     ? [createAutomationIntent, createReminderIntent]
     : Object.values(INTENTS);
@@ -58,6 +60,7 @@ export function findRequestedIntent(
 }
 
 export function findImpliedIntent(message: Message, context: AgentContext): AnyIntent | undefined {
+  if (isServiceRequest(message)) return undefined;
   return Object.values(INTENTS).find((intent) => intent.isImplied?.(message.clone(), context));
 }
 
@@ -66,5 +69,9 @@ export function findQuery(
   context: AgentContext,
   isInquiry: boolean,
 ): QueryIntent | undefined {
-  return QUERIES.find((query) => query.isRequested(message.clone(), context, isInquiry));
+  const requestedQuery = QUERIES.find((query) =>
+    query.isRequested(message.clone(), context, isInquiry),
+  );
+  if (requestedQuery || !isInquiry) return requestedQuery;
+  return QUERIES.find((query) => query.isImplied?.(message.clone(), context));
 }

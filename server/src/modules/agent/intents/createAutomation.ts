@@ -41,6 +41,7 @@ const EVENT_START = definePattern(
 const ACTION_START = definePattern(
   `then? (${NOTIFY}|(?<! i|a|an|to) (create|add|make|write|move|transfer|put|save|log))`,
 );
+const DUE_DATE_CLAUSE = definePattern('(is|are) due? $');
 const THEN = definePattern('^ then');
 const ANY_REPEAT = definePattern(`${EVERY} WORD`);
 const LEADING_SCHEDULE = definePattern(`^ (${EVERY}|on)`);
@@ -50,6 +51,8 @@ const SCHEDULED_NOTIFICATION = definePattern('send me? a notification');
 function findEventClause(message: Message): Span | undefined {
   const clause = message.find(EVENT_START);
   if (!clause) return undefined;
+  // "When my payment is due" refers to a date, which is not an event in the app.
+  if (message.slice(clause.start).has(DUE_DATE_CLAUSE)) return undefined;
   const hasLeadingAction = message.slice(0, clause.start).has(ACTION_START);
   const end = hasLeadingAction
     ? message.words.length

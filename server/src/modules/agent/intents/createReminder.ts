@@ -23,12 +23,14 @@ const REQUEST_SOURCES = [
   `^ ${QUALIFIER}* reminder (?! list)`,
   `^ (${DESIRE}|${OBLIGATION}) remember`,
   '^ remember to (?! add|put)',
-  '(i? (do|must|can|should) not|never) (let me)? forget',
-  'as a reminder',
+  '(i? (do|must|can|should) not|never) (let me|want to)? forget',
+  'as? a new? reminder (?! list|email)',
+  'i? need reminding',
 ];
 const ALERT_SOURCES = [
   `${ALERT_VERB} me up?`,
   `${SET} ${QUALIFIER}* ${ALERT_NOUN}`,
+  '^ let me know (?= to)',
   '^ tell me (?= to|every|later|MASK)',
 ];
 const REQUEST = definePattern(...REQUEST_SOURCES);
@@ -40,7 +42,7 @@ const ANY_REQUEST = definePattern(
 /** Alerts about the outside world, which the app cannot observe. */
 const EXTERNAL_TOPIC = definePattern(
   defineWords(
-    'news, weather, stock, stocks, price, traffic, bank, travel, traveling, travelling, email, emails, replies, posts, card',
+    'news, weather, stock, stocks, price, traffic, bank, travel, traveling, travelling, email, emails, replies, posts, card, me (when|if) (the|my|there|someone)',
   ),
 );
 const DEFAULT_TITLES = { 'Wake up': definePattern('wake me'), Alarm: definePattern('alarm') };

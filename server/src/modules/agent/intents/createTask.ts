@@ -18,6 +18,7 @@ import { Message } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import { isQuestion, type Intent } from './intent.js';
 import { listSuggestions, resolveSeries, resolveTitle } from './questions.js';
+import { isServiceRequest } from './serviceRequests.js';
 import { ACTION_VERB, CALENDAR, EVENT_NOUN, TASK_LIST, TASK_NOUN } from './taskWords.js';
 
 const MAX_DURATION_MIN = 24 * 60;
@@ -25,7 +26,7 @@ const MAX_TERSE_TERM_COUNT = 4;
 const MAX_IMPLIED_TERM_COUNT = 6;
 
 const ADD_VERB =
-  defineWords(`add, put, put down, put in, place, include, insert, enter, throw, stick, pop, mark, mark down, note,
+  defineWords(`add, append, tack, log, reserve, put, put down, put in, place, include, insert, enter, throw, stick, pop, mark, mark down, note,
   note down, jot down, write, write down, save, set, set up, create, make, schedule, book, pencil in, block, block off, block out`);
 const PLAN_VERB = defineWords(
   'schedule, pencil in, block off, block out, arrange, organize, organise, plan',
@@ -34,20 +35,26 @@ const INTENTION = `(${DESIRE}|${OBLIGATION}|remember to)`;
 const LIST = `(${TASK_LIST}|${CALENDAR})`;
 const DESTINATION_SOURCE = `(to|on|onto|in|into) (${DETERMINER} WORD{0,2}?)? ${LIST}`;
 
+const LIST_UPDATE = `update ${DETERMINER} ${LIST} with`;
+
 const TASK_LABEL = definePattern(
   `^ ${CREATE_PREFIX} (MASK|urgent|WORD priority|recurring|repeating|daily|weekly|monthly)* ${TASK_NOUN} item? (?! list)`,
 );
 const DESTINATION = definePattern(
-  `((needs|has) to)? (be|go)? (added|put)? ${DESTINATION_SOURCE}`,
+  `((needs|has) to|should)? (be|go)? (added|put)? ${DESTINATION_SOURCE}`,
+  LIST_UPDATE,
   `as a ${TASK_NOUN}`,
 );
 const REQUEST = definePattern(
-  `(^ ${INTENTION}? ${ADD_VERB}|add|put|place|note|added|needs to (be|go)) ... ${DESTINATION_SOURCE}`,
+  `(^ ${INTENTION}? ${ADD_VERB}|add|put|place|note|added|needs to (be|go)|should (be|go)) ... ${DESTINATION_SOURCE}`,
   `${LIST} ... (add|added|put|create|make|set|schedule)`,
   `${ADD_VERB} a new? calendar|(^|to) calendar (a|invite)`,
   `(mark|update|block|set) ${DETERMINER}? calendar`,
+  LIST_UPDATE,
+  `^ ${DESIRE} (?! to|${DETERMINER}|all|everything|what|details|information) WORD{1,4} (on|onto) my ${LIST}`,
   `as a ${TASK_NOUN}`,
 );
+const UNNAMED_LIST = definePattern('(my|the) list $');
 const EVENT_REQUEST = definePattern(
   `^ ${INTENTION}? (${ADD_VERB}|${PLAN_VERB}|new|invite|repeat) ... (${EVENT_NOUN}|events|meetings|appointments)`,
   `^ ${INTENTION}? (schedule|pencil me? in|block off|block out) (?! for|today|tomorrow|this|next) WORD`,
@@ -57,7 +64,7 @@ const LEAD_IN = definePattern(
   `^ ${INTENTION}? (add|put (?! out)|create|schedule|set up|pencil in|block (off|out)?|new|(i|we) have got? (?= a|an|my|the))`,
   `^ ${INTENTION}`,
 );
-const LEADING_ADD_VERB = definePattern(`^ ${INTENTION}? ${ADD_VERB}`);
+const LEADING_ADD_VERB = definePattern(`^ ${INTENTION}? ${ADD_VERB}`, `^ (${DESIRE}|can|could)`);
 const TASK_DURATION = definePattern(
   `(for|lasting|takes) ${DURATION}`,
   `^ ${DURATION} $`,
@@ -70,16 +77,6 @@ const ACTIVITY = definePattern(`^ (${OBLIGATION}|${ACTION_VERB}|add|put|plan|blo
 const CHORE = definePattern(
   `^ ${OBLIGATION} (buy|call|email|pay|finish|clean|wash|fix|renew|return|pick up|submit|write)`,
   '^ (buy|pick up|drop off|renew|fix|repair|submit|mow|paint)',
-);
-/** Requests for a service or a device, which resemble tasks but expect the agent to perform them. */
-const SERVICE_TOPIC = definePattern(
-  defineWords(`know, find, weather, forecast, temperature, rain, news, play, playlist, song, radio, podcast, lights, volume, alarm,
-    reservation, reservations, reserve, table for, a table, uber, taxi, cab, ticket, pto, vacation, time off, day off, days off, traffic, travel, traveling, rental`),
-  '(book|get|need|rent) me? (a|an) WORD{0,2} (flight|hotel|room|car|train|ride)',
-  '(make|place) a phone? call|(order|get|buy|find) me|recommend|suggest',
-  '(send|text|email|reply) ... (that (i|we)|saying|tell (him|her|them)|i (will|am))',
-  'check (my|the)? (email|emails|mail|time)',
-  '(make|brew|start|prepare) me? (a|my|some|the)? coffee',
 );
 
 /** "Can you call Sam today" asks the agent to do it. */
@@ -107,11 +104,11 @@ export const createTaskIntent: Intent<'create_task'> = {
 
   isRequested: (message) =>
     hasTaskLabel(message) ||
-    message.has(REQUEST) ||
-    (message.has(EVENT_REQUEST) && !message.has(SERVICE_TOPIC)),
+    (message.has(REQUEST) && !(message.has(UNNAMED_LIST) && isServiceRequest(message))) ||
+    (message.has(EVENT_REQUEST) && !isServiceRequest(message)),
 
   isImplied(message, context) {
-    if (message.has(SERVICE_TOPIC) || Message.parse(message.source).has(DELEGATION)) return false;
+    if (Message.parse(message.source).has(DELEGATION)) return false;
     const details = extractDetails(message, context);
     if (details.date !== undefined && `${details.date}T23:59` < context.now) return false;
     const termCount = listTerms(message).length;

@@ -32,6 +32,10 @@ const REQUEST_WITHOUT_AMOUNT = definePattern(
   `(${TRANSFER_VERB}|${MOVE_VERB}) (some|my|the|of|over)* ${MONEY}`,
   `(${MONEY}|dollars|euros|pounds) (to be)? (moved|transfer|transferred|sent)`,
   `(${TRANSFER_VERB}|${MONEY}) ... (from|between) ... (account|accounts|savings|checking|bank|cash)`,
+  `^ (${DESIRE}|${OBLIGATION})? transfer ($|to|dollars)`,
+  '(do|make|start|with) a (bank|money)? transfer',
+  `^ (${DESIRE}|${OBLIGATION})? (move|transfer) ... (to|into) my? (savings|checking)`,
+  'NUMBER WORD? be? (moved|sent) (to|from|into)',
   `^ ${LOG_VERB} my? (salary|wages|paycheck|bonus) $`,
   `^ (i|we)? have? just? (got paid|spent (some? money)? on)`,
 );
@@ -50,7 +54,7 @@ const OTHER_REQUEST = definePattern(
 );
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'convert, exchange, conversion, might, maybe, thinking, owe, owes, limit, points, reward, rewards, table for, top 10, 401, plus, divided, equals, percent, fraud, fraudulent, declined, list, calendar, playlist',
+    'convert, exchange, conversion, might, maybe, thinking, owe, owes, limit, points, rollover, direct deposit, checks, worth in, (in|to|into) (dollars|euros|pounds|yen|pesos), someone, twice $, last transaction, reward, rewards, table for, top 10, 401, plus, divided, equals, percent, fraud, fraudulent, declined, list, calendar, playlist',
   ),
 );
 
@@ -59,16 +63,21 @@ function findEvidence(message: Message, context: AgentContext) {
   const [candidate] = listAmounts(message, context);
   if (!candidate || message.has(OTHER_TOPIC)) return undefined;
   message.mask(candidate);
-  const { currency, decimal, sign } = candidate.amount;
+  const { currency, sign } = candidate.amount;
+  const isQuantity =
+    /^\d$/.test(candidate.amount.decimal) && message.words[candidate.end]?.endsWith('s');
   extractRecurrence(message);
   const { date = '' } = extractPastMoment(message, context);
   const hasAccount = extractAccounts(message, context).length > 0;
-  const hasMoneyFormat = currency !== undefined || sign !== undefined || /\.\d\d$/.test(decimal);
+  const hasMoneyFormat =
+    currency !== undefined || sign !== undefined || /\d[.,]\d\d\b/.test(message.source);
   // "Dinner tomorrow 7" is a plan, so a category counts only for today or earlier.
   const isMoney =
     hasAccount ||
     hasMoneyFormat ||
-    (date <= getToday(context) && findCategory(message, context.categories) !== undefined);
+    (!isQuantity &&
+      date <= getToday(context) &&
+      findCategory(message, context.categories) !== undefined);
   return { isMoney, hasAccount, termCount: listTerms(message).length };
 }
 

@@ -2,7 +2,7 @@ import type { Slots } from '../schemas/draftSchema.js';
 import type { AgentContext } from '../schemas/messageSchemas.js';
 import { DURATION, extractDuration } from '../slots/duration.js';
 import { extractRecord, listTaskNames } from '../slots/recordName.js';
-import { CREATE_VERB, DESIRE } from '../text/commonWords.js';
+import { CREATE_PREFIX, CREATE_VERB, DESIRE } from '../text/commonWords.js';
 import type { Message } from '../text/message.js';
 import { definePattern, defineWords } from '../text/pattern.js';
 import type { Intent } from './intent.js';
@@ -14,7 +14,7 @@ const COUNTDOWN = defineWords(
   'timer, countdown, count down, counting down, pomodoro, focus session, focus block, on the clock',
 );
 const STOPWATCH = defineWords(
-  'stopwatch, stop watch, count up, start timing, track time, track my time, tracking time, tracking my time, start the clock, clock in',
+  'stopwatch, stop watch, count up, start timing, begin timing, time this, track time, track my time, tracking time, tracking my time, start the clock, clock in',
 );
 const MODE_PATTERNS = {
   stopwatch: definePattern(STOPWATCH, '^ time (me|my)'),
@@ -23,10 +23,12 @@ const MODE_PATTERNS = {
 const REQUEST = definePattern(
   COUNTDOWN,
   STOPWATCH,
-  `^ ${DESIRE}? start? (focus|focusing|time) ... ${DURATION}`,
+  `^ ${DESIRE}? (start|set a?)? (focus|focusing|time|count|counting) ... ${DURATION}`,
+  `${DURATION} (alarm|(is|are) up|(has|have) (passed|elapsed))`,
   `^ start? a? ${DURATION} of? focus`,
   '^ time (me|my)',
 );
+const LABEL = definePattern(`^ ${CREATE_PREFIX} ${DURATION}? timer`);
 const PURCHASE = definePattern('spent|paid|bought');
 const POMODORO = definePattern('pomodoro');
 const BARE_MINUTES = definePattern('(?<count> INTEGER) (?! am|pm|oclock)');
@@ -45,6 +47,10 @@ function extractDetails(message: Message, context: AgentContext): Slots {
   const timerMode = durationSec === undefined ? message.findKey(MODE_PATTERNS) : 'countdown';
   message.consumeAll(REQUEST_WORDS);
   return { durationSec, timerMode, taskId: extractRecord(message, listTaskNames(context)).id };
+}
+
+export function hasTimerLabel(message: Message): boolean {
+  return message.has(LABEL);
 }
 
 export const startTimerIntent: Intent<'start_timer'> = {

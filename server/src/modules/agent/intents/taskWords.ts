@@ -1,8 +1,8 @@
 import { defineWords } from '../text/pattern.js';
 
-export const TASK_NOUN = defineWords('task, todo, to do, chore, errand');
-export const TASK_LIST = `(${defineWords('tasks, todos, to dos, chores, errands, reminders, checklist')}|(${TASK_NOUN}|reminder) list|(?<= my) (todo|to do|to? list)|list of WORD? (things|tasks|chores|reminders|housework|errands|to dos|todos) (i have)? (to WORD)?)`;
-export const CALENDAR = defineWords('calendar, calendars, schedule, agenda, planner');
+export const TASK_NOUN = defineWords('task, todo, (?<! want|need|like|love) to do, chore, errand');
+export const TASK_LIST = `(${defineWords('tasks, todos, to dos, chores, errands, reminders, checklist')}|(${TASK_NOUN}|reminder) list|(?<= my) (todo|things? to do|to? list)|(?<= (on|to) the) list $|list of WORD? (things|tasks|chores|reminders|housework|errands|to dos|todos) (i have)? (to WORD)?)`;
+export const CALENDAR = defineWords('calendar, calendars, schedule, agenda, planner, itinerary');
 
 export const EVENT_NOUN =
   defineWords(`event, meeting, appointment, interview, conference, party, birthday, anniversary,

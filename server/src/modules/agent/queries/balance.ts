@@ -6,7 +6,11 @@ import type { QueryIntent } from './queryIntent.js';
 const MONEY = defineWords('money, cash, funds');
 const ACCOUNT = defineWords('account, accounts, bank, savings, checking, wallet');
 
-const TOPIC = definePattern('balance|balances|net worth');
+const TOPIC = definePattern(
+  'balance|balances|net worth',
+  `(total|amount|${MONEY}) (of|in) my? WORD{0,2} ${ACCOUNT}`,
+  `${ACCOUNT} total`,
+);
 const INQUIRY = definePattern(
   `(how (much|many)|enough|any|what) WORD{0,2} ${MONEY} ... (have|got|left|available|in)`,
   `(have|got) (any|enough) ${MONEY}`,
@@ -17,6 +21,17 @@ const INQUIRY = definePattern(
 );
 const ACCOUNT_INQUIRY = definePattern(
   '(how much|what) (is|do i have|have i got|do i owe)? (there|left)? (in|on)',
+);
+const OWN_MONEY = definePattern(
+  `(my|i) ... (${ACCOUNT}|${MONEY}|finances|saved $|overdraft)`,
+  'i have enough (for|to)',
+  `how much (${MONEY} is|is left)`,
+  'how many (dollars|euros|pounds) do i have',
+);
+const ACCOUNT_SERVICE = definePattern(
+  defineWords(
+    'why, how do, how can, pin, number, password, frozen, freeze, block, blocked, locked, hold, checks, deposit, travel, traveling, twitter, facebook, email',
+  ),
 );
 const ALL_ACCOUNTS = definePattern('accounts');
 const OTHER_TOPIC = definePattern(
@@ -35,6 +50,9 @@ export const balanceQuery: QueryIntent = {
         (message.has(ACCOUNT_INQUIRY) && extractAccounts(message, context).length > 0))
     );
   },
+
+  isImplied: (message) =>
+    message.has(OWN_MONEY) && !message.has(OTHER_TOPIC) && !message.has(ACCOUNT_SERVICE),
 
   createAnswer(message, context) {
     const mentions = message.has(ALL_ACCOUNTS) ? [] : extractAccounts(message, context);

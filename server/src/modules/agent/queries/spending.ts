@@ -12,6 +12,8 @@ const TOPIC = definePattern(
   defineWords(
     'spending, spendings, expenses, expenditure, expenditures, transactions, purchases, outgoings, transaction history',
   ),
+  '(last|latest|recent) (transaction|purchase|charge|payment|expense)',
+  'spent a lot',
   'spend (this|last|today|so far)|(total|amount|money) (spent|spend)',
 );
 const INQUIRY = definePattern(
@@ -19,14 +21,23 @@ const INQUIRY = definePattern(
     'spend, spent, expense, transaction, last purchase, purchased, charges, charged, payments',
   ),
   '(did|have) i (pay|paid|buy|bought|blow|blown|drop|dropped)',
-  '(cost|costing|run) (me|us)',
+  '(cost|costing|run|ran) (me|us)',
   'money ... (go|gone|going|went)',
 );
 const CATEGORY_INQUIRY = definePattern('how much (on|for|went)');
 const OTHER_TOPIC = definePattern(
   defineWords(
-    'fraud, fraudulent, declined, dispute, limit, transaction fee, transaction fees, free time, foreign, international, much time, how long',
+    'fraud, fraudulent, declined, dispute, will i, enough money, limit, transaction fee, transaction fees, free time, foreign, international, much time, how long',
   ),
+);
+const OUTFLOW = definePattern(
+  `i (have|been)* ${defineWords('paid, bought, buying, paying, wasted, shelled out, forked out')}`,
+  'went out of|debits|statement|(card|account|recent) activity',
+);
+const PAST_COST = definePattern(
+  'how much (did|have) i',
+  '(did|was|has|have) ... (cost|bill|money)',
+  'my ... (total|tab|costs)',
 );
 const RECENT = definePattern('recent|recently|lately|latest|last');
 const SUBJECT = definePattern('(on|at) (my|the)? (?! my|the|average|everything|all) WORD');
@@ -38,6 +49,15 @@ export const spendingQuery: QueryIntent = {
     return (
       message.has(CATEGORY_INQUIRY) &&
       findCategory(message, listExpenseCategories(context)) !== undefined
+    );
+  },
+
+  isImplied(message, context) {
+    if (message.has(OTHER_TOPIC)) return false;
+    return (
+      message.has(OUTFLOW) ||
+      (message.has(PAST_COST) &&
+        findCategory(message, listExpenseCategories(context)) !== undefined)
     );
   },
 
