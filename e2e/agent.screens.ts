@@ -1,4 +1,10 @@
-import { AGENT_ROUTE, openChat, sendMessages, submitMessage } from './agentSetup';
+import {
+  AGENT_ROUTE,
+  getTypingIndicator,
+  openChat,
+  sendMessages,
+  submitMessage,
+} from './agentSetup';
 import { signIn } from './support/account';
 import {
   getButton,
@@ -54,6 +60,7 @@ test('chat failures', async ({ page }) => {
   const pendingRoute = new Promise((resolve) => page.route(AGENT_ROUTE, resolve));
   await getVisibleText(page, /^Expired/).waitFor();
   await submitMessage(page, 'What’s on tomorrow?');
+  await getTypingIndicator(page).waitFor();
   await captureScreen(page, 'agent-typing');
   await (await pendingRoute).abort();
   await getButton(page, 'Retry').waitFor();

@@ -14,6 +14,7 @@ export function describeTransaction(
   { accounts, tree, findName, formatAmount, formatDateTime }: ProposalContext,
 ): ProposalDescription {
   const account = accounts.find(({ id }) => id === fields.accountId);
+  const categoryName = formatCategoryPath(tree, fields.categoryId) || 'Uncategorised';
   const accountName = account?.name ?? DELETED_LABEL;
   return {
     recordType: 'transaction',
@@ -22,7 +23,7 @@ export function describeTransaction(
     rows: {
       Note: fields.note,
       ...(fields.toAccountId === null
-        ? { Account: accountName, Category: formatCategoryPath(tree, fields.categoryId) }
+        ? { Account: accountName, Category: categoryName }
         : { From: accountName, To: findName(fields.toAccountId) ?? DELETED_LABEL }),
       Date: formatDateTime(fields.occurredAt),
     },
@@ -54,7 +55,7 @@ export function describeBudget(
     title: 'New budget',
     figure: formatAmount(fields.amountMinor, fields.currency),
     rows: {
-      Category: formatCategoryPath(tree, fields.categoryId),
+      Category: formatCategoryPath(tree, fields.categoryId) || DELETED_LABEL,
       Period: BUDGET_PERIOD_LABELS[fields.period].adjective,
       Starts: formatDay(fields.startDate),
     },
