@@ -7,6 +7,7 @@ const CASES_BY_TYPE = {
     ['update my tasks with oil the gate', { title: 'Oil the gate' }],
     ['I need to do the ironing tomorrow', { title: 'Do the ironing' }],
     ['buy 6 eggs today', { title: 'Buy 6 eggs' }],
+    ['dentist thursday at half past two', { title: 'Dentist', dueAt: '2027-03-11T14:30' }],
     [
       'pay rent on the 1st of every month',
       { title: 'Pay rent', dueAt: '2027-04-01T00:00', isAllDay: true },

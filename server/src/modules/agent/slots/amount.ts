@@ -15,7 +15,7 @@ const MEASURE = defineWords(
 const NON_AMOUNT = definePattern(
   `NUMBER (${MEASURE}|${TIME_UNIT}|days|weeks|months|years)`,
   `1 ${DATE_UNIT}`,
-  '(at|every) INTEGER',
+  '(at|every|half past|quarter past|quarter to|at half) INTEGER',
   '(?<! came|put|paid) (in|since|during) YEAR',
   `(between|and|until|since) INTEGER ${MONTH}`,
 );
