@@ -2,16 +2,16 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { DailyBalanceChange } from '@/domain/finance/balanceTrend';
-import type { AnalyticsFilter } from '@/domain/finance/transactionFilter';
+import type { AnalyticsFilter, TransactionFilter } from '@/domain/finance/transactionFilter';
 import type { DateRange } from '@/domain/time/localTime';
 
 import { INCOME_SUM, PERIOD_STARTS, SPENDING_SUM } from './totalsRepository';
-import { buildFilterCondition, hasCurrency } from './transactionConditions';
+import { buildFilterCondition } from './transactionConditions';
 import { isLive } from '../recordTables';
 import { transactions } from '../schema/financeTables';
 import type { DatabaseHandle } from '../types';
 
-async function buildCondition(db: DatabaseHandle, filter: AnalyticsFilter) {
+async function buildCondition(db: DatabaseHandle, filter: TransactionFilter) {
   return and(isLive(transactions), await buildFilterCondition(db, filter));
 }
 
@@ -24,17 +24,25 @@ export async function sumSpendingByStoredCategory(db: DatabaseHandle, filter: An
     .groupBy(transactions.categoryId);
 }
 
-/** Returns one entry per month that has a transaction. */
-export async function sumCashFlowByMonth(db: DatabaseHandle, filter: AnalyticsFilter) {
-  return db
-    .select({
-      startDate: PERIOD_STARTS.month,
-      incomeMinor: INCOME_SUM,
-      spendingMinor: SPENDING_SUM,
-    })
-    .from(transactions)
-    .where(await buildCondition(db, filter))
-    .groupBy(PERIOD_STARTS.month);
+/** A subquery over the `range` of the outer query's `scope`. Unlike GROUP BY, it needs no sort. */
+function selectForScope(total: SQL<number>, condition: SQL | undefined): SQL {
+  return sql`(select ${total} from ${transactions}
+    where ${transactions.occurredAt} >= scope.value ->> '$.range.from'
+      and ${transactions.occurredAt} < scope.value ->> '$.range.to' and ${condition})`;
+}
+
+/** Returns one entry for each of `ranges`, in order. They replace the range of `filter`. */
+export async function sumCashFlowByRange(
+  db: DatabaseHandle,
+  filter: AnalyticsFilter,
+  ranges: readonly DateRange[],
+) {
+  const condition = await buildCondition(db, { ...filter, range: undefined });
+  const rows = await db.values<[number, number]>(sql`
+    select ${selectForScope(INCOME_SUM, condition)}, ${selectForScope(SPENDING_SUM, condition)}
+    from json_each(${JSON.stringify(ranges.map((range) => ({ range })))}) as scope
+    order by scope.key`);
+  return rows.map(([incomeMinor, spendingMinor]) => ({ incomeMinor, spendingMinor }));
 }
 
 /** Returns the spending of each of `scopes`, in order. `categoryIds` are stored ids. */
@@ -43,13 +51,12 @@ export async function sumSpendingByScope(
   currency: string,
   scopes: readonly { range: DateRange; categoryIds: readonly string[] }[],
 ): Promise<number[]> {
+  const condition = and(
+    sql`${transactions.categoryId} in (select value from json_each(scope.value, '$.categoryIds'))`,
+    await buildCondition(db, { currency }),
+  );
   const rows = await db.values<[number]>(sql`
-    select (
-      select ${SPENDING_SUM} from ${transactions}
-      where ${transactions.categoryId} in (select value from json_each(scope.value, '$.categoryIds'))
-        and ${transactions.occurredAt} >= scope.value ->> '$.range.from'
-        and ${transactions.occurredAt} < scope.value ->> '$.range.to'
-        and ${isLive(transactions)} and ${hasCurrency(currency)})
+    select ${selectForScope(SPENDING_SUM, condition)}
     from json_each(${JSON.stringify(scopes)}) as scope
     order by scope.key`);
   return rows.map(([spendingMinor]) => spendingMinor);

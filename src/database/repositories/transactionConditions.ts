@@ -55,7 +55,7 @@ function involvesAccount(accountId: string): SQL | undefined {
   return or(eq(transactions.accountId, accountId), eq(transactions.toAccountId, accountId));
 }
 
-export function hasCurrency(currency: string): SQL {
+function hasCurrency(currency: string): SQL {
   return sql`${transactions.accountId} in (select id from ${accounts} where currency = ${currency})`;
 }
 

@@ -18,7 +18,7 @@ export type ValuedHolding = Holding & Valuation & { accountName: string };
 /** The holdings of one currency, largest value first. */
 export type Portfolio = Valuation & { holdings: ValuedHolding[] };
 
-export function calculateValuation(
+function calculateValuation(
   currency: string,
   costBasisMinor: number,
   valueMinor: number,

@@ -4,7 +4,7 @@ import { getCategoryTree } from '@/database/repositories/categoryRepository';
 import {
   getBalanceChangeTotal,
   listDailyBalanceChanges,
-  sumCashFlowByMonth,
+  sumCashFlowByRange,
   sumSpendingByScope,
   sumSpendingByStoredCategory,
 } from '@/database/repositories/chartRepository';
@@ -53,10 +53,8 @@ export async function listMonthlyCashFlows(
   filter: AnalyticsFilter,
 ): Promise<PeriodCashFlow[]> {
   const months = listChartMonths(filter.range);
-  const range = months.reduce((first, last) => ({ from: first.from, to: last.to }));
-  const totals = await sumCashFlowByMonth(db, { ...filter, range });
-  const totalsByMonth = new Map(totals.map((entry) => [entry.startDate, entry]));
-  return months.map((month) => buildCashFlow(month, totalsByMonth.get(month.from)));
+  const totals = await sumCashFlowByRange(db, filter, months);
+  return months.map((month, index) => buildCashFlow(month, totals[index]));
 }
 
 /** Excludes holdings, whose earlier prices are not stored. */
