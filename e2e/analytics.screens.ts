@@ -51,6 +51,7 @@ test('analytics without data, then with one 12-digit point', async ({ page }) =>
   await tapRadio(page, /^Renovation/);
   await tapButton(page, 'Save expense');
   await openTab(page, 'Analytics');
+  await page.getByRole('radio', { name: /^Renovation.*100%$/ }).waitFor();
   await captureCard(page, 'Spending by category', 'analytics-extreme');
   await captureCard(page, 'Balance trend', 'analytics-one-point');
 });

@@ -26,10 +26,15 @@ export function BalanceCard({ analytics: { balanceTrend, filter } }: { analytics
   const formatters = useFormatters();
   const openTransactions = useOpenTransactions(filter);
   const [touchedIndex, setTouchedIndex] = useState(Infinity);
-  const yTicks = useMemo(
-    () => listAmountTicks(balancesMinor, currency, formatters),
-    [balancesMinor, currency, formatters],
-  );
+  const yTicks = useMemo(() => {
+    // A constant balance has no range of its own, so its axis runs from zero.
+    const isConstant = new Set(balancesMinor).size === 1;
+    return listAmountTicks(
+      isConstant ? [0, ...balancesMinor] : balancesMinor,
+      currency,
+      formatters,
+    );
+  }, [balancesMinor, currency, formatters]);
   if (openingMinor === 0 && balancesMinor.every((amountMinor) => amountMinor === 0)) {
     return <EmptyChartCard title={TITLE} icon={ChartLine} hint="No balance in this period" />;
   }
@@ -78,6 +83,7 @@ export function BalanceCard({ analytics: { balanceTrend, filter } }: { analytics
         selectedText={`${dateText}, ${formatBalance(balanceMinor)}`}
         onSelect={setTouchedIndex}
       />
+      {balancesMinor.length === 1 && <ChartNote>A line appears once there are two days.</ChartNote>}
     </ChartCard>
   );
 }
