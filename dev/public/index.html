@@ -51,6 +51,11 @@
       [data-testid='pager'] * {
         touch-action: pan-y;
       }
+      /* On a phone, a vertical swipe that starts on a chart scrolls the screen. */
+      [role='slider'],
+      [role='img'] {
+        touch-action: pan-y !important;
+      }
       .system-panel {
         position: fixed;
         z-index: 1;

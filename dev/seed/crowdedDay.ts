@@ -9,7 +9,7 @@ import { insertInBulk } from './history';
 import { TASK_TITLES } from './plannerHistory';
 import { createRandom } from './random';
 
-export const LONGEST_TITLE = 'Go through every open question about the spring catalogue '
+const LONGEST_TITLE = 'Go through every open question about the spring catalogue '
   .repeat(4)
   .slice(0, MAX_TITLE_LENGTH);
 

@@ -6,22 +6,24 @@ import { useBackHandler } from './useBackHandler';
 import { useIsScreenFocused } from './useIsScreenFocused';
 import { useAdapters } from './useServices';
 
-/** Multi-select state for a list. It is active while at least one id is selected. */
-export function useSelection() {
+/** Multi-select that a button can start, so it stays active while nothing is selected. */
+export function useSelection(isInitiallyActive = false) {
   const { haptics } = useAdapters();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const isSelecting = selectedIds.length > 0;
-  const clearSelection = () => setSelectedIds([]);
-  useBackHandler(useIsScreenFocused() && isSelecting, clearSelection);
+  const [ids, setIds] = useState<string[] | null>(isInitiallyActive ? [] : null);
+  const clearSelection = () => setIds(null);
+  useBackHandler(useIsScreenFocused() && ids !== null, clearSelection);
+
+  function toggleSelected(id: string) {
+    haptics.playSelection();
+    setIds((currentIds) => toggleItem(currentIds ?? [], id));
+  }
 
   return {
-    selectedIds,
-    isSelecting,
+    selectedIds: ids ?? [],
+    isSelecting: ids !== null,
+    selectIds: (nextIds: string[]) => setIds(nextIds),
+    toggleSelected,
     clearSelection,
-    toggleSelected(id: string) {
-      haptics.playSelection();
-      setSelectedIds((ids) => toggleItem(ids, id));
-    },
   };
 }
 

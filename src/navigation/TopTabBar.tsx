@@ -3,6 +3,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { sumBy } from '@/domain/collections';
 import { createStyles, SIZES, SPACING } from '@/theme';
 
 import type { TopTabDefinition } from './types';
@@ -20,15 +21,22 @@ export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
-  const [centerByName, setCenterByName] = useState<Record<string, number>>({});
-  const selectedCenter = centerByName[selectedName ?? ''] ?? 0;
+  const [widthByName, setWidthByName] = useState<Record<string, number>>({});
+  // The bar scrolls only when the tabs fill it, and there is then no space between them.
+  const earlierTabs = tabs.slice(
+    0,
+    tabs.findIndex(({ name }) => name === selectedName),
+  );
+  const selectedCenter =
+    sumBy(earlierTabs, ({ name }) => widthByName[name] ?? 0) +
+    (widthByName[selectedName ?? ''] ?? 0) / 2;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - barWidth / 2) });
   }, [selectedCenter, barWidth]);
 
-  function storeCenter(name: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
-    setCenterByName((centers) => ({ ...centers, [name]: layout.x + layout.width / 2 }));
+  function storeWidth(name: string, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    setWidthByName((widths) => ({ ...widths, [name]: layout.width }));
   }
 
   return (
@@ -52,7 +60,7 @@ export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
-              onLayout={(event) => storeCenter(name, event)}
+              onLayout={(event) => storeWidth(name, event)}
               style={styles.tab}
             >
               <Text variant="tab" color={isSelected ? 'text' : 'textSecondary'}>

@@ -42,11 +42,10 @@ function TopTabsHeader({
 }
 
 export function TopTabs(props: Props) {
-  const { title, tabs, initialName } = props;
-  if (tabs.length === 0) return <MainHeader title={title} />;
+  const { tabs, initialName } = props;
   return (
     <Tabs.Navigator
-      initialRouteName={tabs.find(({ name }) => name === initialName)?.name}
+      initialRouteName={initialName}
       backBehavior="initialRoute"
       tabBar={(tabBarProps) => <TopTabsHeader {...props} {...tabBarProps} />}
       screenOptions={SCREEN_OPTIONS}

@@ -35,7 +35,7 @@ export type ScreenDefinition<Params> = {
   isForm?: boolean;
 };
 
-export type ScreenDefinitions<Routes> = { [Name in keyof Routes]?: ScreenDefinition<Routes[Name]> };
+export type ScreenDefinitions<Routes> = { [Name in keyof Routes]: ScreenDefinition<Routes[Name]> };
 
 export type TopTabDefinition<Name extends string = string> = {
   name: Name;

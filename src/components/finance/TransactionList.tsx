@@ -15,7 +15,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { LEDGER_TOPICS } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePageLimit } from '@/hooks/usePageLimit';
-import { useSelectionMode } from '@/hooks/useSelectionMode';
+import { useSelection } from '@/hooks/useSelection';
 
 import { TransactionRow } from './TransactionRow';
 import { TransactionSelectionBar } from './TransactionSelectionBar';
@@ -48,7 +48,7 @@ export function TransactionList({
   const today = useToday();
   const { formatDay, formatAmount } = useFormatters();
   const formatAmounts = useAmountsFormatter();
-  const selection = useSelectionMode(isInitiallySelecting);
+  const selection = useSelection(isInitiallySelecting);
   const { limit, loadNextPage } = usePageLimit(JSON.stringify(filter));
   const query = useDatabaseQuery({
     key: ['transactionPage', filter, limit],

@@ -6,7 +6,7 @@ import type { TransactionListItem } from '@/database/repositories/transactionRep
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { formatCount } from '@/domain/text';
 import { useRunCommand } from '@/hooks/useCommand';
-import type { SelectionMode } from '@/hooks/useSelectionMode';
+import type { Selection } from '@/hooks/useSelection';
 import type { Command } from '@/services/executeCommand';
 import { categorizeTransactions, deleteTransactions } from '@/services/finance/transactions';
 import { useShowSnackbar } from '@/stores/snackbarStore';
@@ -18,7 +18,7 @@ import { SelectionBar } from '../ui/SelectionBar';
 type Props = {
   /** The loaded rows. */
   transactions: readonly TransactionListItem[];
-  selection: SelectionMode;
+  selection: Selection;
   /** Keeps multi-select active after a bulk action. */
   staysActive?: boolean;
 };

@@ -92,7 +92,7 @@ export function groupItemsByDate(items: readonly CalendarItem[], range: DateRang
   return itemsByDate;
 }
 
-export function filterItemsByType<Type extends CalendarItemType>(
+function filterItemsByType<Type extends CalendarItemType>(
   items: readonly CalendarItem[],
   type: Type,
 ) {

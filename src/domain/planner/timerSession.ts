@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema, referenceSchema, type RecordMetadata } from '../records/fieldSchemas';
 
-export const MAX_COUNTDOWN_SEC = 24 * 60 * 60;
+const MAX_COUNTDOWN_SEC = 24 * 60 * 60;
 
 export const timerStartSchema = z
   .object({

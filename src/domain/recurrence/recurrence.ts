@@ -11,7 +11,7 @@ import {
 } from '../time/localTime';
 
 export const LAST_DAY_OF_MONTH = 31;
-export const LAST_POSITION = -1;
+const LAST_POSITION = -1;
 export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 const MAX_DAYS_BY_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 

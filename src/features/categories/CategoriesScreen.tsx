@@ -16,7 +16,7 @@ import { HStack, VStack } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
 import { CATEGORY_KIND_OPTIONS, type CategoryKind } from '@/domain/finance/category';
 import { listCategories } from '@/domain/finance/categoryTree';
-import { useSelectionMode } from '@/hooks/useSelectionMode';
+import { useSelection } from '@/hooks/useSelection';
 
 import { CategorySelectionBar } from './CategorySelectionBar';
 import { CategoryTreeView } from './CategoryTreeView';
@@ -24,7 +24,7 @@ import { useCategoryOverview } from './useCategoryOverview';
 
 export function CategoriesScreen() {
   const { navigate } = useNavigation();
-  const selection = useSelectionMode();
+  const selection = useSelection();
   const offerDefaultCategories = useDefaultCategoriesOffer();
   const [kind, setKind] = useState<CategoryKind>('expense');
   // Null while the search field is closed.

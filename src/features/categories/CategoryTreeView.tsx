@@ -9,7 +9,7 @@ import { listSiblings } from '@/domain/finance/categoryEdits';
 import { formatDate } from '@/domain/time/formatTime';
 import { useAmountsFormatter } from '@/hooks/useAmountsFormatter';
 import { useToday } from '@/hooks/useClock';
-import type { SelectionMode } from '@/hooks/useSelectionMode';
+import type { Selection } from '@/hooks/useSelection';
 import { SPACING } from '@/theme';
 
 import { AddSubcategoryRow, CategoryRow } from './CategoryRow';
@@ -20,7 +20,7 @@ import { buildTreeRows, type TreeRow } from './treeRows';
 import { useCategoryActions } from './useCategoryActions';
 import type { CategoryOverview } from './useCategoryOverview';
 
-type Props = { overview: CategoryOverview; searchText: string; selection: SelectionMode };
+type Props = { overview: CategoryOverview; searchText: string; selection: Selection };
 
 export function CategoryTreeView({ overview, searchText, selection }: Props) {
   const { tree, kind, amountsById, progressList } = overview;

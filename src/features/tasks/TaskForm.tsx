@@ -51,7 +51,9 @@ export function TaskForm({ task, occurrenceDate, initialValues }: Props) {
   const occurrence = task && projectOccurrence(task, occurrenceDate);
   const form = useEditorForm<TaskFields, TaskFields>({
     schema: taskFieldsSchema,
-    defaultValues: occurrence ?? createTaskDraft(today, initialValues),
+    defaultValues: occurrence
+      ? { ...occurrence, ...initialValues }
+      : createTaskDraft(today, initialValues),
     hasCarriedInput: Boolean(initialValues?.title),
     onSubmit: (fields) =>
       task

@@ -49,15 +49,23 @@ export function TaskSelectionBar({ selectedTasks, onFinish }: Props) {
         icon={Check}
         color="green"
         label="Complete selected"
+        isDisabled={ids.length === 0}
         onPress={() => runBulkCommand((tx) => completeTasks(tx, ids), 'done')}
       />
       <IconButton
         icon={CalendarArrowUp}
         color="text"
         label="Move selected"
+        isDisabled={ids.length === 0}
         onPress={moveSelection}
       />
-      <IconButton icon={Trash2} color="red" label="Delete selected" onPress={deleteSelection} />
+      <IconButton
+        icon={Trash2}
+        color="red"
+        label="Delete selected"
+        isDisabled={ids.length === 0}
+        onPress={deleteSelection}
+      />
     </SelectionBar>
   );
 }

@@ -33,7 +33,7 @@ export function updateTask(
   return updateOccurrence(tx, 'task', ref, { changes, scope }) as Promise<Task>;
 }
 
-export function deleteTask(
+function deleteTask(
   tx: WriteTransaction,
   ref: OccurrenceRef,
   scope: RepeatScope = 'this',

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { QueryOf } from '@/api/agentApi';
+import { useOpenCalendarItem } from '@/components/planner/useOpenCalendarItem';
 import { RECORD_ICONS } from '@/components/records/recordIcons';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
@@ -23,34 +22,16 @@ import { CALENDAR_TOPICS } from '@/services/calendar/listCalendarItems';
 import { AnswerRow, AnswerRows } from './AnswerRows';
 
 function AgendaRow({ item, showsDate }: { item: CalendarItem; showsDate: boolean }) {
-  const { navigate } = useNavigation();
+  const openItem = useOpenCalendarItem();
   const { formatDay, formatTime } = useFormatters();
   if (item.type === 'diary' || item.type === 'timeLog') return null;
 
   const date = getDatePart(item.startAt);
-  const occurrenceDate = 'record' in item && item.record.repeatRule ? date : undefined;
   const details = [
     showsDate && formatDay(date),
     item.isAllDay ? 'All day' : formatTime(getTimePart(item.startAt)),
     item.isDone && 'Done',
   ];
-
-  function openItem() {
-    switch (item.type) {
-      case 'task':
-        return navigate('TaskEdit', { taskId: item.record.id, occurrenceDate });
-      case 'reminder':
-        return navigate('ReminderEdit', { reminderId: item.record.id, occurrenceDate });
-      case 'habit':
-        return navigate('HabitDetail', { habitId: item.habit.id });
-      case 'project':
-        return navigate('ProjectDetail', { projectId: item.projectId });
-      case 'transaction':
-        return 'automationId' in item.source
-          ? navigate('AutomationEdit', item.source)
-          : navigate('TransactionEdit', item.source);
-    }
-  }
 
   const subtitle = details.filter(Boolean).join(' · ');
   return (
@@ -58,7 +39,7 @@ function AgendaRow({ item, showsDate }: { item: CalendarItem; showsDate: boolean
       {...RECORD_ICONS[item.type]}
       title={item.title}
       subtitle={subtitle}
-      onPress={openItem}
+      onPress={() => openItem(item)}
     />
   );
 }
@@ -83,7 +64,7 @@ export function AgendaAnswer({ range }: QueryOf<'agenda'>) {
         ) : (
           <>
             <Text>
-              {period}: <Text weight="bold">{formatCount(items.length, 'thing')}</Text> planned.
+              {period}: <Text weight="bold">{formatCount(items.length, 'item')}</Text> planned.
             </Text>
             <AnswerRows items={items}>
               {(item) => <AgendaRow key={item.key} item={item} showsDate={!isSingleDay} />}

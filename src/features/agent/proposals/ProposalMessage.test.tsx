@@ -55,6 +55,28 @@ describe('ProposalMessage', () => {
     expect(await screen.findByDisplayValue(expectedValue)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['start_timer', 'Start'],
+    ['complete_task', 'Save task'],
+    ['check_in_habit', 'Check in today'],
+  ])('opens the screen of %s on Edit', async (type, expectedButton) => {
+    await renderProposal(type);
+
+    await pressButton('Edit');
+
+    expect(await screen.findByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  });
+
+  it('saves the proposed date when a moved task is edited and saved', async () => {
+    const { db } = await renderProposal('reschedule_task');
+
+    await pressButton('Edit');
+    await pressButton('Save task');
+
+    await screen.findByText('“Tax forms” saved');
+    expect(await listRecords(db, 'task')).toMatchObject([{ dueAt: '2027-03-19T14:00' }]);
+  });
+
   it('offers no Confirm after the form has saved the record', async () => {
     const { db } = await renderProposal('create_transaction');
 

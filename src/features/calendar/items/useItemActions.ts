@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useContext } from 'react';
 
 import { useHabitActions } from '@/components/planner/useHabitActions';
+import { useOpenCalendarItem } from '@/components/planner/useOpenCalendarItem';
 import { useReminderActions } from '@/components/planner/useReminderActions';
 import { useTaskActions } from '@/components/planner/useTaskActions';
 import { useActionMenu, type MenuAction } from '@/components/sheets/useActionMenu';
@@ -26,37 +26,19 @@ type PressProps = Omit<TouchableProps, 'children' | 'onPress'> & { onPress(): vo
 
 /** Call it once per list or page. `onNavigate` runs before an item's screen opens. */
 export function useItemActions(onNavigate?: () => void) {
-  const { navigate } = useNavigation();
+  const openCalendarItem = useOpenCalendarItem();
   const today = useToday();
   const formatters = useFormatters();
   const dragSurface = useContext(DragSurfaceContext);
   const showMenu = useActionMenu();
-  const { openTask, toggleTask } = useTaskActions();
-  const { openReminder, toggleReminder } = useReminderActions();
-  const { openHabit, checkIn } = useHabitActions();
+  const { toggleTask } = useTaskActions();
+  const { toggleReminder } = useReminderActions();
+  const { checkIn } = useHabitActions();
   const { requestMove, requestDelete } = useItemEdits();
 
   function openItem(item: CalendarItem): void {
-    const date = getDatePart(item.startAt);
     onNavigate?.();
-    switch (item.type) {
-      case 'task':
-        return openTask(item.record, date);
-      case 'reminder':
-        return openReminder(item.record, item.startAt);
-      case 'habit':
-        return openHabit(item.habit.id);
-      case 'diary':
-        return navigate('Diary', { date });
-      case 'timeLog':
-        return navigate('TimeLogEdit', { timerSessionId: item.timerSessionId });
-      case 'project':
-        return navigate('ProjectDetail', { projectId: item.projectId });
-      case 'transaction':
-        return 'automationId' in item.source
-          ? navigate('AutomationEdit', item.source)
-          : navigate('TransactionEdit', item.source);
-    }
+    openCalendarItem(item);
   }
 
   function toggleItem(item: CalendarItem): void {
