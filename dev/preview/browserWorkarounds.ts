@@ -45,12 +45,28 @@ function preventClickAfterDrag(): void {
 /** A browser scrolls a view with `overflow: hidden` to reveal an element. A phone only clips it. */
 function preventScrollOfClippedViews(): void {
   function resetScroll({ target }: Event) {
-    if (!(target instanceof HTMLDivElement) || target.scrollLeft + target.scrollTop === 0) return;
-    const { overflowX, overflowY } = getComputedStyle(target);
-    if (overflowX === 'hidden') target.scrollLeft = 0;
-    if (overflowY === 'hidden') target.scrollTop = 0;
+    if (!(target instanceof HTMLDivElement) || target.scrollLeft === 0) return;
+    if (getComputedStyle(target).overflowX === 'hidden') target.scrollLeft = 0;
   }
   document.addEventListener('scroll', resetScroll, { capture: true });
+}
+
+/** A browser would scroll to an input that is focused while its sheet is still off screen. */
+function preventScrollOnAutoFocus(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScroll() {
+    focus.call(this, { preventScroll: true });
+  };
+}
+
+/** A browser would click the element that has replaced the target of a long press. */
+function preventClickAfterUnmount(): void {
+  function preventDefaultIfUnmounted(event: Event) {
+    if (event.cancelable && !(event.target as Node).isConnected) event.preventDefault();
+  }
+  document.addEventListener('touchstart', ({ target }) =>
+    target?.addEventListener('touchend', preventDefaultIfUnmounted),
+  );
 }
 
 /** On a phone aria-hidden also removes a page from the focus order. A browser needs `inert`. */
@@ -72,5 +88,7 @@ export function applyBrowserWorkarounds(): void {
   preventScrollDuringDrag();
   preventClickAfterDrag();
   preventScrollOfClippedViews();
+  preventScrollOnAutoFocus();
+  preventClickAfterUnmount();
   makeHiddenPagesInert();
 }
