@@ -29,6 +29,10 @@ export async function openDatabase({
   generateId,
 }: DatabaseOptions): Promise<Database> {
   await executor.execute('pragma journal_mode = wal');
+  // With the default 2 MB cache and journals on disk, a large restore rewrites index pages
+  // for every batch. The limit is in KiB, and memory is taken only as pages are used.
+  await executor.execute('pragma cache_size = -65536');
+  await executor.execute('pragma temp_store = memory');
   await migrateDatabase(executor);
 
   // A statement on the shared connection would join an open transaction, so access is serialized.

@@ -23,8 +23,10 @@ export async function listOpenRunTimes(
   range: DateRange,
 ): Promise<LocalDateTime[]> {
   if (automation.trigger.type !== 'schedule') return [];
+  const periodStart =
+    automation.trigger.frequency === 'monthly' ? getMonthStart(range.from) : range.from;
   // `firedAt` is an instant, so a run from another time zone can be up to two dates away.
-  const since = toInstant(addDays(getMonthStart(range.from), -2));
+  const since = toInstant(addDays(periodStart, -2));
   const completedDates = (await listRuns(db, { automationId: automation.id, since }))
     .filter(({ status }) => status === 'success')
     .map(({ occurrenceKey }) => occurrenceKey);
