@@ -1,4 +1,10 @@
-import { getExcerpt, quoteTitle } from './text';
+import { formatCount, getExcerpt, quoteTitle } from './text';
+
+describe('formatCount', () => {
+  it('groups thousands', () => {
+    expect(formatCount(13910, 'change')).toMatch(/^13\D910 changes$/);
+  });
+});
 
 describe('getExcerpt', () => {
   it('starts at the beginning without search text', () => {

@@ -12,7 +12,7 @@ export function matchesSearch(text: string, searchText: string): boolean {
 
 /** Returns "1 task" or "2 tasks". Hermes has no Intl.PluralRules. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "a, b and c". Hermes has no Intl.ListFormat. */

@@ -68,7 +68,7 @@ export function RestorePreviewContent({
             message="This phone is up to date with this backup."
           />
         ) : (
-          <Section title="What will change" detail="Your later edits are kept">
+          <Section title="What will change" detail="Later edits stay">
             <RowGroup>
               {changedTypes.map(([type, counts]) => (
                 <Row

@@ -17,6 +17,7 @@ import type { CurrencyAmount } from '@/domain/money/currencyAmounts';
 import { formatCount } from '@/domain/text';
 import { useAmountsFormatter } from '@/hooks/useAmountsFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import type { Selection } from '@/hooks/useSelection';
 import { SPACING } from '@/theme';
 
@@ -47,6 +48,7 @@ export function CategoryRow({
   const formatAmounts = useAmountsFormatter();
   const { category, childCount, isExpanded } = row;
   const { id, name, depth, archived } = category;
+  const isCompact = useIsCompactWindow();
   const { isSelecting } = selection;
   const isSelected = selection.selectedIds.includes(id);
   const isParent = childCount > 0;
@@ -60,7 +62,8 @@ export function CategoryRow({
     const amountText = formatAmount(budgetProgress.amountMinor, budgetProgress.budget.currency, {
       fraction: 'auto',
     });
-    return `${getBudgetPercent(budgetProgress)}% of ${amountText} budget`;
+    const usageText = `${getBudgetPercent(budgetProgress)}% of ${amountText}`;
+    return isCompact ? usageText : `${usageText} budget`;
   }
 
   function getPressProps() {

@@ -79,7 +79,7 @@ function HoldingForm({ holding, accounts }: { holding: Holding | null; accounts:
           <Row
             icon={ReceiptText}
             title="Record the cost"
-            subtitle="Adds a linked expense, so the money isn’t counted twice"
+            subtitle="So the money isn’t counted twice"
             trailingControl={
               <Switch
                 label="Record the cost"

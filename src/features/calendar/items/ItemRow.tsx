@@ -59,7 +59,8 @@ export function ItemRow({ item, date, actions }: Props) {
   const startTime = formatters.formatTime(isContinued ? '00:00' : getTimePart(item.startAt));
   const details = isContinued ? formatItemTime(item, formatters) : formatItemDetails(item);
   const amount = item.type === 'transaction' && formatItemAmount(item, formatters, 'always');
-  const isAmountLong = amount !== false && amount.length > MAX_TRAILING_AMOUNT_LENGTH;
+  const isAmountBelowTitle =
+    amount !== false && (isCompact || amount.length > MAX_TRAILING_AMOUNT_LENGTH);
   const amountText = amount !== false && (
     <Text variant="tab" weight="semibold" isTabular>
       {amount}
@@ -76,7 +77,7 @@ export function ItemRow({ item, date, actions }: Props) {
       isStruckThrough={isItemStruckThrough(item)}
       subtitle={
         <>
-          {isAmountLong && amountText}
+          {isAmountBelowTitle && amountText}
           {details !== '' && (
             <HStack gap="xs">
               {getItemRepeatLabel(item) !== null && <Icon icon={Repeat} size={12} />}
@@ -104,7 +105,7 @@ export function ItemRow({ item, date, actions }: Props) {
           )}
         </HStack>
       }
-      trailing={!isAmountLong && amountText}
+      trailing={!isAmountBelowTitle && amountText}
       trailingControl={renderTrailingControl(item, actions, isCompact)}
     />
   );
