@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ItemSchedule } from '@/domain/calendar/itemSchedule';
 import { createEmitter } from '@/domain/emitter';
@@ -63,11 +63,11 @@ export function DragSurface({
         if (phase.get() === 'released') return;
         haptics.playImpact();
         setSession(nextSession);
-        scheduleOnUI(() => {
+        phase.modify((currentPhase) => {
           'worklet';
-          if (phase.get() === 'pressed') phase.set('lifted');
           // The touch has ended already, or a screen reader sent the long press.
-          else if (phase.get() === 'idle') scheduleOnRN(emitOutcome, 'held');
+          if (currentPhase === 'idle') scheduleOnRN(emitOutcome, 'held');
+          return currentPhase === 'pressed' ? 'lifted' : currentPhase;
         });
       },
     };
