@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { ItemSchedule } from '@/domain/calendar/itemSchedule';
 import { createEmitter } from '@/domain/emitter';
@@ -65,9 +65,12 @@ export function DragSurface({
         setSession(nextSession);
         phase.modify((currentPhase) => {
           'worklet';
-          // The touch has ended already, or a screen reader sent the long press.
-          if (currentPhase === 'idle') scheduleOnRN(emitOutcome, 'held');
           return currentPhase === 'pressed' ? 'lifted' : currentPhase;
+        });
+        scheduleOnUI(() => {
+          'worklet';
+          // The touch has ended already, or a screen reader sent the long press.
+          if (phase.get() === 'idle') scheduleOnRN(emitOutcome, 'held');
         });
       },
     };
