@@ -12,9 +12,9 @@ describe('resolveApiUrl', () => {
   });
 
   it('rejects an http URL in a release build', () => {
-    const resolve = () =>
+    const resolveInsecureUrl = () =>
       resolveApiUrl({ configuredUrl: 'http://example.com', isDevelopment: false });
 
-    expect(resolve).toThrow('must start with https://');
+    expect(resolveInsecureUrl).toThrow('must start with https://');
   });
 });

@@ -19,8 +19,9 @@ describe('deserializeRecord', () => {
   });
 
   it('names the field that has the wrong type', () => {
-    const deserialize = () => deserializeRecord('note', { ...SERIALIZED_NOTE, pinned: 'yes' });
+    const deserializeInvalidNote = () =>
+      deserializeRecord('note', { ...SERIALIZED_NOTE, pinned: 'yes' });
 
-    expect(deserialize).toThrow(expect.objectContaining({ field: 'pinned' }));
+    expect(deserializeInvalidNote).toThrow(expect.objectContaining({ field: 'pinned' }));
   });
 });
