@@ -28,7 +28,7 @@ import {
 import type { ItemActions } from './useItemActions';
 import { useDragSourceStyle } from '../drag/dragState';
 
-/** A longer amount goes below the title, which it would otherwise squeeze out. */
+/** A longer amount, or any amount in a compact window, renders below the title to keep its width. */
 const MAX_TRAILING_AMOUNT_LENGTH = 10;
 
 type Props = { item: CalendarItem; date: LocalDate; actions: ItemActions };
