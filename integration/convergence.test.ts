@@ -7,8 +7,8 @@ import { createRandom } from '@dev/seed/random';
 import {
   createSignedInDevices,
   getSyncStatus,
-  loseResponse,
-  onNextResponse,
+  dropResponse,
+  interceptNextResponse,
   syncInOrder,
 } from './support/devices';
 
@@ -67,8 +67,8 @@ async function simulateUsage(seed) {
   }
 
   function syncWithFault(device) {
-    const fault = random.pickItem([loseResponse, () => editNote(device), () => writeDiary(device)]);
-    onNextResponse(device, random.pickItem(['/sync/push', '/sync/pull']), fault);
+    const fault = random.pickItem([dropResponse, () => editNote(device), () => writeDiary(device)]);
+    interceptNextResponse(device, random.pickItem(['/sync/push', '/sync/pull']), fault);
     return device.sync.syncNow();
   }
 

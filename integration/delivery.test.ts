@@ -24,8 +24,8 @@ import {
   getSyncStatus,
   listNoteBodies,
   listServerRecords,
-  loseResponse,
-  onNextResponse,
+  dropResponse,
+  interceptNextResponse,
   syncInOrder,
 } from './support/devices';
 
@@ -81,7 +81,7 @@ describe('sync', () => {
 
   it('keeps the session when the response to a refresh is lost', async () => {
     await first.session.setSession({ ...first.session.getSession(), accessToken: 'expired' });
-    onNextResponse(first, '/auth/refresh', loseResponse);
+    interceptNextResponse(first, '/auth/refresh', dropResponse);
 
     await syncInOrder(first, first);
 
@@ -90,12 +90,12 @@ describe('sync', () => {
 
   it.each([
     ['arrives', () => undefined],
-    ['is lost', loseResponse],
+    ['is lost', dropResponse],
   ])(
     'sends an edit made during a push whose response %s, without a conflict',
     async (_name, finishResponse) => {
       const { id } = await first.execute(createNote, { body: 'Sent' });
-      onNextResponse(first, '/sync/push', () =>
+      interceptNextResponse(first, '/sync/push', () =>
         first.execute(updateRecord, 'note', id, { body: 'Edited' }).then(finishResponse),
       );
 
@@ -126,7 +126,7 @@ describe('sync', () => {
 
   it('stops between batches when it is turned off', async () => {
     await first.execute(importNotes, 600);
-    onNextResponse(first, '/sync/push', () => setSyncEnabled(first, false));
+    interceptNextResponse(first, '/sync/push', () => setSyncEnabled(first, false));
 
     await first.sync.syncNow();
 

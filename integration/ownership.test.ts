@@ -14,8 +14,8 @@ import {
   getSyncStatus,
   listNoteBodies,
   listServerRecords,
-  loseResponse,
-  onNextResponse,
+  dropResponse,
+  interceptNextResponse,
   syncInOrder,
 } from './support/devices';
 
@@ -72,7 +72,7 @@ describe('requestAccountDataDeletion', () => {
   });
 
   it('does not delete a later upload when it is retried after a lost response', async () => {
-    onNextResponse(first, '/account/data', loseResponse);
+    interceptNextResponse(first, '/account/data', dropResponse);
     await requestAccountDataDeletion(first);
     await first.sync.waitForPull();
     await uploadLocalData(second);
@@ -150,7 +150,7 @@ describe('eraseLocalData', () => {
   it('leaves no record of a pull that was running', async () => {
     await second.execute(createNote, { body: 'In transit' });
     let erasure;
-    onNextResponse(first, '/sync/pull', () => void (erasure = eraseLocalData(first)));
+    interceptNextResponse(first, '/sync/pull', () => void (erasure = eraseLocalData(first)));
 
     await syncInOrder(second, first);
     await erasure;

@@ -60,7 +60,7 @@ export async function createSignedInDevices(deviceCount, credentials = createCre
   return devices;
 }
 
-export function onNextResponse({ network }, path, callback) {
+export function interceptNextResponse({ network }, path, callback) {
   network.onResponse = (responsePath) => {
     if (responsePath !== path) return undefined;
     network.onResponse = undefined;
@@ -68,7 +68,7 @@ export function onNextResponse({ network }, path, callback) {
   };
 }
 
-export function loseResponse() {
+export function dropResponse() {
   throw new TypeError('Network request failed');
 }
 

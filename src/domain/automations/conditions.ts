@@ -95,14 +95,17 @@ export function isSupportedCondition(triggerType: TriggerType, condition: Condit
   return OPERATORS_BY_FIELD_TYPE[field.type].some((operator) => operator === condition.operator);
 }
 
-export function namesDeletedCategory({ field, value }: Condition, tree: CategoryTree): boolean {
+export function referencesDeletedCategory(
+  { field, value }: Condition,
+  tree: CategoryTree,
+): boolean {
   return field === 'categoryId' && resolveCategoryId(tree, String(value)) === null;
 }
 
 /** A condition that cannot be evaluated does not hold, so the match never widens. */
 function matchesCondition(condition: Condition, event: TriggerEvent, tree: CategoryTree): boolean {
   const { field, operator, value, currency } = condition;
-  if (!isSupportedCondition(event.type, condition) || namesDeletedCategory(condition, tree))
+  if (!isSupportedCondition(event.type, condition) || referencesDeletedCategory(condition, tree))
     return false;
   if (currency !== undefined && currency !== event.facts.currency) return false;
   if (field === 'categoryId') {

@@ -38,7 +38,7 @@ function compareByValue(first: ValuedHolding, second: ValuedHolding): number {
 }
 
 /** Orders by account, then by value. Omits a holding whose account sync has not delivered yet. */
-export function valueHoldings(
+export function calculateHoldingValues(
   accounts: readonly Account[],
   holdings: readonly Holding[],
 ): ValuedHolding[] {

@@ -19,7 +19,7 @@ const DEVICE_TOPICS: Record<Exclude<ChangeTopic, RecordType>, true> = {
 };
 const ALL_TOPICS = [...RECORD_TYPES, ...Object.keys(DEVICE_TOPICS)] as ChangeTopic[];
 
-async function emptyAllTables(executor: SqlExecutor): Promise<void> {
+async function clearAllTables(executor: SqlExecutor): Promise<void> {
   const rows = await executor.execute(
     `select name from sqlite_master where type = 'table' and name not like 'sqlite%'`,
   );
@@ -30,7 +30,7 @@ async function emptyAllTables(executor: SqlExecutor): Promise<void> {
 
 /** Writes no tombstones, so the server's data is not affected. */
 async function resetDatabase(tx: WriteTransaction, { adapters }: AppServices): Promise<void> {
-  await emptyAllTables(tx.executor);
+  await clearAllTables(tx.executor);
   await ensureSettings(tx, adapters.localization.getPreferences());
   for (const topic of ALL_TOPICS) tx.changedTopics.add(topic);
 }

@@ -8,7 +8,7 @@ import { listTasksDoneSince } from '@/database/repositories/taskRepository';
 import { listTransactions } from '@/database/repositories/transactionRepository';
 import type { DatabaseHandle } from '@/database/types';
 import type { Automation, Condition, TriggerType } from '@/domain/automations/automation';
-import { matchesConditions, namesDeletedCategory } from '@/domain/automations/conditions';
+import { matchesConditions, referencesDeletedCategory } from '@/domain/automations/conditions';
 import {
   createScheduleEvent,
   createTaskEvent,
@@ -31,7 +31,7 @@ export async function listAutomationSummaries(db: DatabaseHandle, now: LocalDate
     const [lastRun] = await listRuns(db, { automationId: id, limit: 1 });
     const hasFailed = lastRun?.status === 'failed' && !lastRun.hasSucceeded;
     const failure = hasFailed ? `Failed: ${lastRun.message}` : null;
-    const isFlagged = conditions.some((condition) => namesDeletedCategory(condition, tree));
+    const isFlagged = conditions.some((condition) => referencesDeletedCategory(condition, tree));
     const runTimes = enabled ? await listUpcomingRunTimes(db, automation, now) : [];
     return {
       automation,

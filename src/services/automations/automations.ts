@@ -8,7 +8,7 @@ import {
   type AutomationDefinition,
   type AutomationInput,
 } from '@/domain/automations/automationInput';
-import { namesDeletedCategory } from '@/domain/automations/conditions';
+import { referencesDeletedCategory } from '@/domain/automations/conditions';
 import { getChangedFields } from '@/domain/collections';
 import { DomainError, parseInput } from '@/domain/errors';
 import { MAX_TITLE_LENGTH } from '@/domain/records/fieldSchemas';
@@ -35,7 +35,7 @@ async function validateConditions(
   conditions: readonly Condition[],
 ): Promise<void> {
   const tree = await getCategoryTree(tx.db);
-  if (conditions.some((condition) => namesDeletedCategory(condition, tree))) {
+  if (conditions.some((condition) => referencesDeletedCategory(condition, tree))) {
     throw new DomainError(`${DELETED_CATEGORY_MESSAGE}. Change or remove it first.`);
   }
 }

@@ -44,7 +44,11 @@ function extractDetails(message: Message, context: AgentContext): Slots {
   return { date, unparsedSchedule, habitId: id, candidateIds };
 }
 
-function namesHabit(message: Message, context: AgentContext, maxExtraTermCount: number): boolean {
+function mentionsHabit(
+  message: Message,
+  context: AgentContext,
+  maxExtraTermCount: number,
+): boolean {
   if (message.has(NOT_A_CHECK_IN)) return false;
   return (
     extractDetails(message, context).habitId !== undefined &&
@@ -55,10 +59,10 @@ function namesHabit(message: Message, context: AgentContext, maxExtraTermCount: 
 export const checkInHabitIntent: Intent<'check_in_habit'> = {
   type: 'check_in_habit',
   isRequested: (message, context) =>
-    message.has(REQUEST) || (message.has(MARKING) && namesHabit(message, context, 0)),
+    message.has(REQUEST) || (message.has(MARKING) && mentionsHabit(message, context, 0)),
   isImplied: (message, context) =>
     (message.has(MARKING) || startsWithPastTense(message)) &&
-    namesHabit(message, context, message.has(IMPERATIVE_READ) ? 0 : MAX_EXTRA_TERM_COUNT),
+    mentionsHabit(message, context, message.has(IMPERATIVE_READ) ? 0 : MAX_EXTRA_TERM_COUNT),
   parseRequest: extractDetails,
   parseFollowUp: extractDetails,
 

@@ -82,7 +82,7 @@ function findEvidence(message: Message, context: AgentContext) {
 }
 
 /** True for "add lunch to cash", which lacks only the amount. */
-function namesCategoryAndAccount(message: Message, context: AgentContext): boolean {
+function mentionsCategoryAndAccount(message: Message, context: AgentContext): boolean {
   const hasAccount = extractAccounts(message, context).some(({ role }) => role);
   if (!hasAccount || !findCategory(message, context.categories)) return false;
   return (
@@ -99,7 +99,7 @@ export const createTransactionIntent: Intent<'create_transaction'> = {
     if (message.has(MONEY_VERB))
       return listAmounts(message, context).length > 0 && !message.has(OTHER_TOPIC);
     if (!message.has(ENTRY_VERB)) return false;
-    return findEvidence(message, context)?.isMoney ?? namesCategoryAndAccount(message, context);
+    return findEvidence(message, context)?.isMoney ?? mentionsCategoryAndAccount(message, context);
   },
 
   isImplied(message, context) {
