@@ -5,7 +5,9 @@ const VARIANTS = [
   { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
   { colorScheme: 'light', viewport: { width: 390, height: 844 } },
   { colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
   { colorScheme: 'dark', viewport: { width: 430, height: 932 } },
+  { colorScheme: 'light', viewport: { width: 430, height: 932 } },
 ] as const;
 
 const STABLE_FRAME_COUNT = 12;
