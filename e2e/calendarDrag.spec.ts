@@ -41,6 +41,25 @@ test('a drag snaps a task to 15 minutes without rendering per frame, and Undo re
   await expect(getItem(page, PROPOSAL)).toBeVisible();
 });
 
+test('a sideways move in the frame of the lift drags the task instead of the page', async ({
+  page,
+}) => {
+  await openCalendar(page, 'Day');
+  const start = await getCenter(getItem(page, PROPOSAL));
+  // A paused clock runs no animation frames.
+  await page.clock.pauseAt('2027-03-17T10:30:00+01:00');
+  const touch = await startTouch(page, start);
+  await page.clock.fastForward(1000);
+  await expect(page.getByTestId('drag-preview')).toBeAttached();
+
+  await touch.moveTo({ x: start.x + 80, y: start.y }, 2);
+  await page.clock.resume();
+  await touch.moveTo({ x: start.x, y: start.y + 60 });
+  await touch.endTouch();
+
+  await expect(getItem(page, 'Draft proposal, Wed 17 Mar, 10:30 – 12:00')).toBeVisible();
+});
+
 test('a cancelled drag changes nothing', async ({ page }) => {
   await openCalendar(page, 'Day');
   const drag = await liftElement(getItem(page, PROPOSAL));

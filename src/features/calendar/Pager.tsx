@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -13,7 +13,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { DURATION_MS } from '@/theme';
 
-import { useIsDragging } from './drag/dragState';
+import { DragSurfaceContext, useIsDragging } from './drag/dragState';
 
 const SWIPE_SLOP = 14;
 /** A released page is projected along its velocity for this long to choose where it settles. */
@@ -73,6 +73,7 @@ type Props = {
 export function Pager({ state, isFlexible = false, renderPage }: Props) {
   const { position, pageIndex, pageWidth, selectPage } = state;
   const isDragging = useIsDragging();
+  const dragSurface = useContext(DragSurfaceContext);
   const swipeGesture = Gesture.Pan()
     .enabled(!isDragging)
     .maxPointers(1)
@@ -89,6 +90,8 @@ export function Pager({ state, isFlexible = false, renderPage }: Props) {
       position.set(withTiming(targetIndex, SETTLE_ANIMATION));
       if (targetIndex !== pageIndex) scheduleOnRN(selectPage, targetIndex);
     });
+  // `enabled` applies a frame after a lift. A swipe that activates earlier must not cancel the drag.
+  if (dragSurface) swipeGesture.simultaneousWithExternalGesture(dragSurface.gesture);
 
   return (
     <GestureDetector gesture={swipeGesture}>
