@@ -97,6 +97,19 @@ describe('listCalendarItems', () => {
     ]);
   });
 
+  it('lists an archived habit only on the days when it was done', async () => {
+    const { id: habitId } = await context.seedRecord('habit', {
+      name: 'Stretch',
+      startDate: '2027-03-05',
+      archived: true,
+    });
+    await context.seedRecord('habit_check', { habitId, date: '2027-03-08' });
+
+    expect(await listItems({ from: '2027-03-01', to: '2027-04-01' })).toMatchObject([
+      { date: '2027-03-08', isDone: true },
+    ]);
+  });
+
   it.each(['2027-03-01T00:10', '2027-03-31T23:10'])(
     'lists a time log at its local time %s',
     async (startAt) => {

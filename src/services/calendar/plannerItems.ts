@@ -73,17 +73,20 @@ function createHabitItem(habit: Habit, day: HabitDay, streak: number): CalendarI
   };
 }
 
+/** An archived habit keeps the days on which it was done. */
 export const listHabitItems: ItemSource<'habit'> = async (db, range, now) => {
-  const habits = (await listHabits(db)).filter(({ startDate }) => startDate < range.to);
+  const allHabits = [...(await listHabits(db)), ...(await listHabits(db, { archived: true }))];
+  const habits = allHabits.filter(({ startDate }) => startDate < range.to);
   if (habits.length === 0) return [];
   const today = getDatePart(now);
   const dates = listDates(range);
   const checksByHabitId = groupBy(await listHabitDayCounts(db, range), ({ habitId }) => habitId);
   const itemLists = habits.map(async (habit) => {
-    const streak = isInRange(today, range) ? await readStreak(db, habit, today) : 0;
+    const showsStreak = !habit.archived && isInRange(today, range);
+    const streak = showsStreak ? await readStreak(db, habit, today) : 0;
     return dates
       .map(createHabitDayReader(habit, checksByHabitId.get(habit.id) ?? []))
-      .filter((day) => day.isScheduled)
+      .filter((day) => day.isScheduled && (day.isDone || !habit.archived))
       .map((day) => createHabitItem(habit, day, day.date === today ? streak : 0));
   });
   return (await Promise.all(itemLists)).flat();
