@@ -1,4 +1,12 @@
-import { expect, getButton, getField, getVisibleText, tapButton, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  tapButton,
+  tapRadio,
+  test,
+} from './support/app';
 import { getDay, getHourY, getItem, openCalendar, swipeBetween } from './support/calendar';
 import { getCenter, pinchVertically } from './support/touch';
 
@@ -61,6 +69,18 @@ test('a pinch zooms the hours around its center', async ({ page }) => {
     .poll(async () => (await getHourY(page, 14)) - (await getHourY(page, 13)))
     .toBeGreaterThan(90);
   expect(Math.abs((await getHourY(page, 13)) - center.y)).toBeLessThan(30);
+});
+
+test('the hour height survives a restart', async ({ page }) => {
+  const getHourHeight = async () => (await getHourY(page, 14)) - (await getHourY(page, 13));
+  await openCalendar(page, 'Day');
+  await tapButton(page, 'Filter calendar');
+  await tapRadio(page, 'Roomy');
+  await expect.poll(getHourHeight).toBeCloseTo(120);
+
+  await openCalendar(page, 'Day');
+
+  await expect.poll(getHourHeight).toBeCloseTo(120);
 });
 
 test('tapping an empty slot creates a task at that time', async ({ page }) => {

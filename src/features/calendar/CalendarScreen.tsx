@@ -14,12 +14,15 @@ import { AgendaView } from './agenda/AgendaView';
 import { useCalendarStore, useCalendarView, useDateSelection } from './calendarStore';
 import { CalendarToolbar } from './CalendarToolbar';
 import { TimeGridView } from './grid/TimeGridView';
+import { useZoomLevel } from './grid/useZoomLevel';
 import { MonthView } from './month/MonthView';
 import { TodayButton } from './TodayButton';
 import { useCalendarItems } from './useCalendarItems';
 
 function GridViewLoader({ view, width }: { view: Exclude<CalendarView, 'agenda'>; width: number }) {
   const { selectedDate } = useDateSelection(view);
+  // Read before the items, so that the grid's first scroll position uses the stored zoom.
+  useZoomLevel();
   const query = useCalendarItems(getQueryRange(view, selectedDate, useSettings().weekStart));
   return (
     <QueryView query={query}>

@@ -7,7 +7,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Switch } from '@/components/ui/Switch';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
-import { useCalendarStore, useCalendarView, ZOOM_LEVELS } from './calendarStore';
+import { useCalendarView } from './calendarStore';
+import { useZoomLevel, ZOOM_LEVELS } from './grid/useZoomLevel';
 import { ITEM_APPEARANCES, ITEM_TYPES } from './items/itemAppearance';
 
 const ZOOM_OPTIONS = [
@@ -20,7 +21,7 @@ export function FilterSheet() {
   const { calendarFilters } = useSettings();
   const updateSettings = useUpdateSettings();
   const view = useCalendarView();
-  const { zoom, setZoom } = useCalendarStore((state) => state);
+  const { zoom, setZoom } = useZoomLevel();
   return (
     <Sheet title="Show in the calendar">
       <RowGroup>

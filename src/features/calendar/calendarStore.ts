@@ -6,8 +6,6 @@ import { useToday } from '@/hooks/useClock';
 import { useSettings } from '@/hooks/useSettings';
 import { defineStore } from '@/stores/defineStore';
 
-export const ZOOM_LEVELS = { min: 0.6, standard: 1, max: 2 };
-
 type CalendarState = {
   /** Null follows today, so the calendar rolls over at midnight. */
   selectedDate: LocalDate | null;
@@ -15,13 +13,10 @@ type CalendarState = {
   jumpCount: number;
   /** Null follows the default view in Settings. */
   selectedView: CalendarView | null;
-  /** Multiplies the height of an hour. */
-  zoom: number;
   isTrayOpen: boolean;
   setSelectedDate(date: LocalDate | null): void;
   countJump(): void;
   selectView(view: CalendarView | null): void;
-  setZoom(zoom: number): void;
   toggleTray(): void;
 };
 
@@ -29,12 +24,10 @@ export const useCalendarStore = defineStore<CalendarState>((set) => ({
   selectedDate: null,
   jumpCount: 0,
   selectedView: null,
-  zoom: ZOOM_LEVELS.standard,
   isTrayOpen: false,
   setSelectedDate: (selectedDate) => set({ selectedDate }),
   countJump: () => set(({ jumpCount }) => ({ jumpCount: jumpCount + 1 })),
   selectView: (selectedView) => set({ selectedView }),
-  setZoom: (zoom) => set({ zoom }),
   toggleTray: () => set(({ isTrayOpen }) => ({ isTrayOpen: !isTrayOpen })),
 }));
 

@@ -12,7 +12,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { DURATION_MS } from '@/theme';
 
 import { GRID_TOP_PADDING } from './gridGeometry';
-import { useCalendarStore, ZOOM_LEVELS } from '../calendarStore';
+import { useZoomLevel, ZOOM_LEVELS } from './useZoomLevel';
 import type { ScrollViewport } from '../drag/useScrollViewport';
 
 const { min: MIN_ZOOM, max: MAX_ZOOM } = ZOOM_LEVELS;
@@ -20,8 +20,7 @@ const ZOOM_ANIMATION = { duration: DURATION_MS.long };
 
 /** A pinch animates `hourHeight`, and stores the zoom when it ends. */
 export function useGridZoom(baseHourHeight: number, { scrollY, scrollToY }: ScrollViewport) {
-  const zoom = useCalendarStore((state) => state.zoom);
-  const setZoom = useCalendarStore((state) => state.setZoom);
+  const { zoom, setZoom } = useZoomLevel();
   const [isPinching, setIsPinching] = useState(false);
   const animatedZoom = useSharedValue(zoom);
   const hourHeight = useDerivedValue(() => baseHourHeight * animatedZoom.get());

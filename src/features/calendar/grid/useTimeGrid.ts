@@ -12,7 +12,7 @@ import {
   type GridView,
 } from './gridGeometry';
 import { useGridZoom } from './useGridZoom';
-import { useCalendarStore } from '../calendarStore';
+import { useZoomLevel } from './useZoomLevel';
 import { useDragTouch, type DragSession } from '../drag/dragState';
 import { useScrollViewport } from '../drag/useScrollViewport';
 
@@ -32,7 +32,7 @@ export function toGridDrag({ item, mode, startMin }: DragSession): GridDrag {
 export function useTimeGrid(view: GridView, width: number) {
   const { columnCount, gutterWidth, hourHeight: baseHourHeight } = GRID_METRICS[view];
   const columnWidth = (width - gutterWidth) / columnCount;
-  const restingHourHeight = baseHourHeight * useCalendarStore((state) => state.zoom);
+  const restingHourHeight = baseHourHeight * useZoomLevel().zoom;
   const initialHour = Math.max(
     0,
     useAdapters().clock.getNow().getHours() - INITIAL_PAST_HOUR_COUNT,
