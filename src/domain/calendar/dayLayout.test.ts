@@ -87,6 +87,15 @@ describe('layOutDay', () => {
     ]);
   });
 
+  it('collapses every overlapping item when no column fits beside the overflow block', () => {
+    const layout = layOutSpans(Array(2).fill([540, 60]), { ...OPTIONS, width: 100 });
+
+    expect(layout).toEqual({
+      itemBlocks: [],
+      overflowBlocks: [{ startMin: 540, endMin: 600, left: 0, width: 100, hiddenCount: 2 }],
+    });
+  });
+
   it('clips items that cross either midnight', () => {
     const { itemBlocks } = layOutSpans([
       [-60, 120],

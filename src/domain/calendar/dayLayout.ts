@@ -66,11 +66,13 @@ function layOutCluster(
   segments: readonly Segment[],
   { width, minItemWidth, overflowWidth }: LayoutOptions,
 ): DayLayout {
-  const countColumns = (availableWidth: number) =>
-    Math.max(1, Math.floor(availableWidth / minItemWidth));
   const allColumns = assignColumns(segments);
-  const columnsWidth = allColumns.length > countColumns(width) ? width - overflowWidth : width;
-  const columns = allColumns.slice(0, countColumns(columnsWidth));
+  const isOverflowing = allColumns.length > 1 && allColumns.length * minItemWidth > width;
+  const remainingWidth = isOverflowing ? width - overflowWidth : width;
+  const columns = isOverflowing
+    ? allColumns.slice(0, Math.floor(remainingWidth / minItemWidth))
+    : allColumns;
+  const columnsWidth = columns.length > 0 ? remainingWidth : 0;
   const columnWidth = columnsWidth / columns.length;
 
   const visibleSegments = new Set(columns.flat());
@@ -79,7 +81,7 @@ function layOutCluster(
     startMin: cluster.startMin,
     endMin: cluster.endMin,
     left: columnsWidth,
-    width: overflowWidth,
+    width: width - columnsWidth,
     hiddenCount: cluster.segments.length,
   }));
 

@@ -9,9 +9,8 @@ import { getItemColor, GRID_FONT_SCALE, isItemStruckThrough } from '../items/ite
 import { formatItemLabel, formatItemTime, joinDetails } from '../items/itemText';
 import { wrapWords } from '../items/wrapWords';
 
-/** Below this width an ellipsis would replace most of a word, so lines are clipped instead. */
-const MIN_ELLIPSIS_WIDTH = 44;
-const CHARACTER_WIDTH = 5.6;
+/** Above the average, so that a line of wide letters wraps instead of being truncated. */
+const CHARACTER_WIDTH = 6.4;
 const MIN_WIDTH_FOR_PROJECT = 180;
 const MAX_TITLE_LINE_COUNT = 3;
 
@@ -29,7 +28,7 @@ export function CompactBlockText({ item, height, width }: Props) {
       numberOfLines={1}
       isStruckThrough={item.isDone}
       maxFontSizeMultiplier={GRID_FONT_SCALE}
-      style={width < MIN_ELLIPSIS_WIDTH && styles.clippedLine}
+      style={styles.compactLine}
     >
       {line}
     </Text>
@@ -68,7 +67,7 @@ export function BlockText({ item, height, width }: Props) {
 }
 
 const styles = StyleSheet.create({
-  clippedLine: { minWidth: 2 * MIN_ELLIPSIS_WIDTH },
+  compactLine: { letterSpacing: -0.2 },
   // Leaves room for the ItemMarker.
   title: { marginLeft: 19 },
 });

@@ -48,6 +48,6 @@ export function GridItem({ block, date, hourHeight, isCompact, actions }: Props)
 
 const styles = StyleSheet.create({
   body: { flex: 1, paddingTop: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.xxs },
-  compactBody: { paddingLeft: 3, paddingRight: 0 },
+  compactBody: { paddingLeft: SPACING.xxs, paddingRight: 0 },
   marker: { position: 'absolute', width: 30, height: 26 },
 });

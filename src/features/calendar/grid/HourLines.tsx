@@ -24,6 +24,7 @@ export const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth:
           variant="footnote"
           color="textSecondary"
           isTabular
+          numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
           style={[styles.label, { width: gutterWidth }]}
         >

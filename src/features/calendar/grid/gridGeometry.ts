@@ -26,7 +26,7 @@ export const GRID_METRICS = {
     hourHeight: 48,
     minBlockHeight: 24,
     trailingPadding: 1,
-    minItemWidth: 30,
+    minItemWidth: 25,
     overflowWidth: 18,
   },
 } satisfies Record<GridView, object>;
