@@ -161,6 +161,24 @@ describe('sync', () => {
     ]);
   });
 
+  it('pushes an unknown key inside a known field back with an edit', async () => {
+    const trigger = { type: 'task_completed', delayMin: 5 };
+    const { id } = await pushForeignRecord('automation', {
+      name: 'Review',
+      trigger,
+      actions: [{ type: 'create_note', title: 'Done' }],
+      activeFrom: '2027-03-01T00:00',
+    });
+    await first.sync.syncNow();
+
+    await first.execute(updateRecord, 'automation', id, { enabled: false });
+    await first.sync.syncNow();
+
+    expect(await listServerRecords(first, 'automation')).toMatchObject([
+      { enabled: false, trigger },
+    ]);
+  });
+
   it.each([
     ['an unknown type', 'recipe', { name: 'Soup' }],
     ['an invalid field', 'note', { pinned: 'top' }],

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { deriveId } from './ids';
 import { ACCENT_NAMES } from './palette';
-import { currencySchema, type RecordMetadata } from './records/fieldSchemas';
+import { createNestedSchema, currencySchema, type RecordMetadata } from './records/fieldSchemas';
 
 export const SETTINGS_ID = deriveId('settings');
 
@@ -20,34 +20,28 @@ export const settingsFieldsSchema = z.object({
   accent: z.enum(ACCENT_NAMES).default('indigo'),
   weekStart: z.literal([0, 1]),
   defaultCurrency: currencySchema,
-  notify: z
-    .object({
-      reminders: enabledByDefaultSchema,
-      tasks: enabledByDefaultSchema,
-      habits: enabledByDefaultSchema,
-      timers: enabledByDefaultSchema,
-      automations: enabledByDefaultSchema,
-    })
-    .prefault({}),
-  defaultViews: z
-    .object({
-      productivity: z.enum(VIEWS_BY_MODULE.productivity).default('Today'),
-      finance: z.enum(VIEWS_BY_MODULE.finance).default('Accounts'),
-      automation: z.enum(VIEWS_BY_MODULE.automation).default('Automations'),
-      calendar: z.enum(VIEWS_BY_MODULE.calendar).default('day'),
-    })
-    .prefault({}),
-  calendarFilters: z
-    .object({
-      task: enabledByDefaultSchema,
-      reminder: enabledByDefaultSchema,
-      habit: enabledByDefaultSchema,
-      diary: enabledByDefaultSchema,
-      timeLog: enabledByDefaultSchema,
-      project: enabledByDefaultSchema,
-      transaction: enabledByDefaultSchema,
-    })
-    .prefault({}),
+  notify: createNestedSchema({
+    reminders: enabledByDefaultSchema,
+    tasks: enabledByDefaultSchema,
+    habits: enabledByDefaultSchema,
+    timers: enabledByDefaultSchema,
+    automations: enabledByDefaultSchema,
+  }).prefault({}),
+  defaultViews: createNestedSchema({
+    productivity: z.enum(VIEWS_BY_MODULE.productivity).default('Today'),
+    finance: z.enum(VIEWS_BY_MODULE.finance).default('Accounts'),
+    automation: z.enum(VIEWS_BY_MODULE.automation).default('Automations'),
+    calendar: z.enum(VIEWS_BY_MODULE.calendar).default('day'),
+  }).prefault({}),
+  calendarFilters: createNestedSchema({
+    task: enabledByDefaultSchema,
+    reminder: enabledByDefaultSchema,
+    habit: enabledByDefaultSchema,
+    diary: enabledByDefaultSchema,
+    timeLog: enabledByDefaultSchema,
+    project: enabledByDefaultSchema,
+    transaction: enabledByDefaultSchema,
+  }).prefault({}),
 });
 
 export type SettingsFields = z.output<typeof settingsFieldsSchema>;

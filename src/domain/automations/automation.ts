@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { transactionTypeSchema } from '../finance/transaction';
 import { prioritySchema } from '../planner/task';
 import {
+  createNestedSchema,
   currencySchema,
   localDateTimeSchema,
   localTimeSchema,
@@ -19,20 +20,20 @@ export const MAX_CONDITION_COUNT = 20;
 export const MAX_ACTION_COUNT = 20;
 
 const triggerSchema = z.discriminatedUnion('type', [
-  z.object({
+  createNestedSchema({
     type: z.literal('schedule'),
     frequency: z.enum(['daily', 'weekly', 'monthly']),
     weekdays: weekdaysSchema.min(1, 'Choose at least one day').default([1]),
     dayOfMonth: z.int().min(1).max(31).default(1),
     time: localTimeSchema,
   }),
-  z.object({ type: z.literal('transaction_created') }),
-  z.object({ type: z.literal('task_completed') }),
-  z.object({ type: z.literal('habit_missed') }),
+  createNestedSchema({ type: z.literal('transaction_created') }),
+  createNestedSchema({ type: z.literal('task_completed') }),
+  createNestedSchema({ type: z.literal('habit_missed') }),
 ]);
 
 /** conditions.ts lists the fields and operators of each trigger. */
-const conditionSchema = z.object({
+const conditionSchema = createNestedSchema({
   field: z.string(),
   operator: z.string(),
   value: z.union([z.string(), z.number()]),
@@ -41,7 +42,7 @@ const conditionSchema = z.object({
 });
 
 const actionSchema = z.discriminatedUnion('type', [
-  z.object({
+  createNestedSchema({
     type: z.literal('create_transaction'),
     transactionType: transactionTypeSchema,
     amountMinor: positiveAmountSchema,
@@ -50,19 +51,19 @@ const actionSchema = z.discriminatedUnion('type', [
     categoryId: referenceSchema,
     note: longTextSchema.default(''),
   }),
-  z.object({
+  createNestedSchema({
     type: z.literal('send_notification'),
     title: titleSchema,
     body: longTextSchema.default(''),
   }),
-  z.object({
+  createNestedSchema({
     type: z.literal('create_task'),
     title: titleSchema,
     priority: prioritySchema.default(0),
     projectId: referenceSchema,
     dueInDays: z.int().min(0).nullable().default(0),
   }),
-  z.object({
+  createNestedSchema({
     type: z.literal('create_note'),
     title: titleSchema,
     body: longTextSchema.default(''),

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { deriveId } from '../ids';
-import { instantSchema, type RecordMetadata } from '../records/fieldSchemas';
+import { createNestedSchema, instantSchema, type RecordMetadata } from '../records/fieldSchemas';
 
-const runOutputSchema = z.object({ type: z.enum(['transaction', 'task', 'note']), id: z.string() });
+const runOutputSchema = createNestedSchema({
+  type: z.enum(['transaction', 'task', 'note']),
+  id: z.string(),
+});
 
 export const automationRunFieldsSchema = z.object({
   automationId: z.string(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createNestedSchema,
   currencySchema,
   localDateSchema,
   positiveAmountSchema,
@@ -15,7 +16,7 @@ export const budgetFieldsSchema = z.object({
   startDate: localDateSchema,
   /** Earlier amounts in ascending order. Each `endDate` is exclusive. */
   amountHistory: z
-    .array(z.object({ amountMinor: positiveAmountSchema, endDate: localDateSchema }))
+    .array(createNestedSchema({ amountMinor: positiveAmountSchema, endDate: localDateSchema }))
     .default([]),
 });
 

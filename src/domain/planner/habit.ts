@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createNestedSchema,
   localDateSchema,
   localTimeSchema,
   nameSchema,
@@ -23,7 +24,9 @@ export const habitFieldsSchema = habitScheduleSchema.extend({
   archived: z.boolean().default(false),
   startDate: localDateSchema,
   /** Earlier schedules in ascending order. Each `endDate` is exclusive. */
-  scheduleHistory: z.array(habitScheduleSchema.extend({ endDate: localDateSchema })).default([]),
+  scheduleHistory: z
+    .array(createNestedSchema({ ...habitScheduleSchema.shape, endDate: localDateSchema }))
+    .default([]),
 });
 
 export const habitCheckFieldsSchema = z.object({

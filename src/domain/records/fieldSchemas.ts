@@ -18,6 +18,14 @@ export type RecordMetadata = {
   unknownFields: Record<string, unknown> | null;
 };
 
+/**
+ * The schema of an object inside a record. It keeps the keys that a newer app version adds, but its
+ * type names only those of `shape`, so that the compiler still rejects a misspelled key.
+ */
+export function createNestedSchema<Shape extends z.ZodRawShape>(shape: Shape) {
+  return z.looseObject(shape) as unknown as z.ZodObject<Shape>;
+}
+
 export const optionalTitleSchema = z
   .string()
   .trim()

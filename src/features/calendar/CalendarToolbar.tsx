@@ -15,6 +15,7 @@ import { SPACING } from '@/theme';
 
 import { useCalendarStore, useCalendarView } from './calendarStore';
 import { FilterSheet } from './FilterSheet';
+import { countHiddenTypes } from './items/itemAppearance';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -51,9 +52,7 @@ export function CalendarToolbar() {
   const showSheet = useShowSheet();
   const view = useCalendarView();
   const selectView = useCalendarStore((state) => state.selectView);
-  const hiddenCount = Object.values(useSettings().calendarFilters).filter(
-    (isShown) => !isShown,
-  ).length;
+  const hiddenCount = countHiddenTypes(useSettings().calendarFilters);
   return (
     <HStack style={styles.toolbar}>
       <VStack isFlexible style={styles.views}>

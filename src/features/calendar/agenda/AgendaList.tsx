@@ -17,6 +17,7 @@ import { SPACING } from '@/theme';
 import { AgendaCell } from './AgendaCell';
 import { listAgendaEntries, type AgendaEntry } from './agendaEntries';
 import { useAgendaDays } from './useAgendaDays';
+import { countHiddenTypes } from '../items/itemAppearance';
 import { useItemActions } from '../items/useItemActions';
 
 const FOOTER_HEIGHT_RATIO = 0.75;
@@ -30,7 +31,7 @@ function loadNextPage({ hasNextPage, isFetching, fetchNextPage }: AgendaQuery): 
 
 function EmptyAgenda({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
-  const isFiltered = Object.values(useSettings().calendarFilters).includes(false);
+  const isFiltered = countHiddenTypes(useSettings().calendarFilters) > 0;
   const addTask = () => navigation.navigate('TaskEdit', { initialValues: getAllDaySchedule(date) });
   return (
     <ScrollContent>

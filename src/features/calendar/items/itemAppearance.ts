@@ -8,7 +8,11 @@ import { getHabitIcon } from '@/components/planner/habitIcons';
 import { getMoodIcon } from '@/components/planner/moods';
 import { RECORD_ICONS } from '@/components/records/recordIcons';
 import type { IconComponent } from '@/components/ui/Icon';
-import type { CalendarItem, CalendarItemType } from '@/domain/calendar/calendarItem';
+import type {
+  CalendarFilters,
+  CalendarItem,
+  CalendarItemType,
+} from '@/domain/calendar/calendarItem';
 import type { ColorName } from '@/theme';
 
 /** The largest font scale that fits the fixed rows of a grid. */
@@ -27,6 +31,10 @@ export const ITEM_APPEARANCES: Record<CalendarItemType, ItemAppearance> = {
 };
 
 export const ITEM_TYPES = Object.keys(ITEM_APPEARANCES) as CalendarItemType[];
+
+export function countHiddenTypes(filters: CalendarFilters): number {
+  return ITEM_TYPES.filter((type) => !filters[type]).length;
+}
 
 export function getItemColor({ type }: Pick<CalendarItem, 'type'>): ColorName {
   return ITEM_APPEARANCES[type].color;
