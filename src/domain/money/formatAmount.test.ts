@@ -1,4 +1,4 @@
-import { createAmountFormatter } from './formatAmount';
+import { createAmountFormatter, groupAmountInput } from './formatAmount';
 
 describe('createAmountFormatter', () => {
   it.each([
@@ -12,5 +12,20 @@ describe('createAmountFormatter', () => {
     [9000, 'JPY', {}, '¥9,000'],
   ])('formats %i %s with %j as %s', (amountMinor, currency, options, expectedText) => {
     expect(createAmountFormatter('en-US')(amountMinor, currency, options)).toBe(expectedText);
+  });
+});
+
+describe('groupAmountInput', () => {
+  it.each([
+    ['', 'en-GB', ''],
+    ['0.05', 'en-GB', '0.05'],
+    ['1234.', 'en-GB', '1,234.'],
+    ['999999999999.90', 'en-GB', '999,999,999,999.90'],
+    ['1234567,5', 'de-DE', '1.234.567,5'],
+    ['1234567', 'en-IN', '12,34,567'],
+    ['1234,56', 'en-GB', '1234,56'],
+    ['12345678901234567890', 'en-GB', '12345678901234567890'],
+  ])('formats "%s" in %s as "%s"', (text, locale, expectedText) => {
+    expect(groupAmountInput(text, locale)).toBe(expectedText);
   });
 });

@@ -1,5 +1,5 @@
 import { getCurrencyExponent } from './currencies';
-import { getDecimalSeparator } from './parseAmount';
+import { getDecimalSeparator, MAX_INTEGER_DIGITS } from './parseAmount';
 
 export const MINUS_SIGN = '−';
 
@@ -50,4 +50,11 @@ export function createAmountFormatter(locale: string): AmountFormatter {
 export function formatAmountInput(amountMinor: number, currency: string, locale: string): string {
   const exponent = getCurrencyExponent(currency);
   return (amountMinor / 10 ** exponent).toFixed(exponent).replace('.', getDecimalSeparator(locale));
+}
+
+/** Groups the integer digits of an amount being typed. Text in any other form is returned as is. */
+export function groupAmountInput(text: string, locale: string): string {
+  const [integerText = ''] = text.split(getDecimalSeparator(locale));
+  if (!/^[1-9]\d*$/.test(integerText) || integerText.length > MAX_INTEGER_DIGITS) return text;
+  return Number(integerText).toLocaleString(locale) + text.slice(integerText.length);
 }

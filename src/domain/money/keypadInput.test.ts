@@ -1,4 +1,4 @@
-import { appendKeypadKey } from './keypadInput';
+import { appendKeypadKey, applyDisplayEdit } from './keypadInput';
 
 describe('appendKeypadKey', () => {
   it.each([
@@ -13,5 +13,17 @@ describe('appendKeypadKey', () => {
     expect([...keys].reduce((text, key) => appendKeypadKey(text, key, currency, locale), '')).toBe(
       expectedText,
     );
+  });
+});
+
+describe('applyDisplayEdit', () => {
+  it.each([
+    ['1,2345', '12345'],
+    ['1,234.', '1234.'],
+    ['1,23', '123'],
+    ['19,99', '19,99'],
+    ['', ''],
+  ])('reads the edit of "1,234" to "%s" as "%s"', (editedText, expectedText) => {
+    expect(applyDisplayEdit('1234', '1,234', editedText)).toBe(expectedText);
   });
 });

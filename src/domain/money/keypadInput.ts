@@ -14,3 +14,12 @@ export function appendKeypadKey(
   const nextText = text === '0' ? key : text + key;
   return 'error' in parseAmount(nextText, currency, locale) ? text : nextText;
 }
+
+/**
+ * Returns the amount text after an edit of its grouped form, `displayText`. Typing and deleting at
+ * the end apply to `text`, because "1,234" less one digit would otherwise be read as 1.23.
+ */
+export function applyDisplayEdit(text: string, displayText: string, editedText: string): string {
+  if (editedText.startsWith(displayText)) return text + editedText.slice(displayText.length);
+  return editedText === displayText.slice(0, -1) ? text.slice(0, -1) : editedText;
+}

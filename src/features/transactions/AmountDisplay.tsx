@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { PlainInput } from '@/components/forms/PlainInput';
+import { groupAmountInput } from '@/domain/money/formatAmount';
+import { applyDisplayEdit } from '@/domain/money/keypadInput';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING, TYPOGRAPHY } from '@/theme';
 
@@ -19,7 +21,8 @@ export function AmountDisplay({ text, currency, onChange }: Props) {
   const symbol = formatAmount(0, currency, { fraction: 'never' })
     .replace((0).toLocaleString(locale), '')
     .trim();
-  const fittingSize = availableWidth / ((symbol + text).length * CHARACTER_WIDTH_EM);
+  const displayText = groupAmountInput(text, locale);
+  const fittingSize = availableWidth / ((symbol + displayText).length * CHARACTER_WIDTH_EM);
   return (
     <PlainInput
       label="Amount"
@@ -28,8 +31,10 @@ export function AmountDisplay({ text, currency, onChange }: Props) {
       caretHidden
       allowFontScaling={false}
       placeholder={`${symbol}0`}
-      value={text === '' ? '' : symbol + text}
-      onChangeText={(nextText) => onChange(nextText.replace(symbol, ''))}
+      value={text === '' ? '' : symbol + displayText}
+      onChangeText={(nextText) =>
+        onChange(applyDisplayEdit(text, displayText, nextText.replace(symbol, '')))
+      }
       style={{
         width: availableWidth,
         textAlign: 'center',

@@ -39,6 +39,14 @@ describe('TransactionEditScreen', () => {
     ]);
   });
 
+  it('groups the digits of the amount as they are typed', async () => {
+    await renderEditor();
+
+    await pressButtons('1', '2', '3', '4', '5', 'Decimal separator', '6');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('€12,345.6');
+  });
+
   it.each(Object.entries({ '19,99': 1999, '19.99': 1999, '7,5': 750 }))(
     'reads the amount %s as %i cents',
     async (text, amountMinor) => {
