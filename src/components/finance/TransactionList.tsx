@@ -116,7 +116,8 @@ export function TransactionList({
       </QueryView>
       {selection.isSelecting && items.length > 0 ? (
         <TransactionSelectionBar
-          transactions={items}
+          filter={filter}
+          loadedTransactions={items}
           selection={selection}
           staysActive={isInitiallySelecting}
         />

@@ -2,34 +2,40 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
-import type { TransactionListItem } from '@/database/repositories/transactionRepository';
+import type { TransactionSummary } from '@/database/repositories/transactionRepository';
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { formatCount } from '@/domain/text';
 import { useRunCommand } from '@/hooks/useCommand';
-import type { Selection } from '@/hooks/useSelection';
 import type { Command } from '@/services/executeCommand';
 import { categorizeTransactions, deleteTransactions } from '@/services/finance/transactions';
 import { useShowSnackbar } from '@/stores/snackbarStore';
 
 import { useCategoryPicker } from './useCategoryPicker';
+import {
+  useSelectedTransactions,
+  type TransactionSelectionOptions,
+} from './useSelectedTransactions';
+import { useConfirm } from '../sheets/useConfirm';
 import { IconButton } from '../ui/IconButton';
 import { SelectionBar } from '../ui/SelectionBar';
 
-type Props = {
-  /** The loaded rows. */
-  transactions: readonly TransactionListItem[];
-  selection: Selection;
+// The snackbar's Undo is brief, and Recently deleted restores one record at a time.
+const MAX_UNCONFIRMED_DELETE_COUNT = 20;
+
+type Props = TransactionSelectionOptions & {
   /** Keeps multi-select active after a bulk action. */
   staysActive?: boolean;
 };
 
-export function TransactionSelectionBar({ transactions, selection, staysActive = false }: Props) {
+export function TransactionSelectionBar({ staysActive = false, ...options }: Props) {
+  const { selection } = options;
   const runCommand = useRunCommand();
   const showSnackbar = useShowSnackbar();
   const pickCategory = useCategoryPicker();
-  const selected = transactions.filter(({ id }) => selection.selectedIds.includes(id));
+  const confirm = useConfirm();
+  const { selected, isLoading, selectAll } = useSelectedTransactions(options);
   const categorizable = selected.filter(({ flow }) => flow !== null);
-  const getIds = (items: readonly TransactionListItem[]) => items.map(({ id }) => id);
+  const getIds = (items: readonly TransactionSummary[]) => items.map(({ id }) => id);
 
   async function runBulkCommand(command: Command<void>, undoMessage: string) {
     if (!(await runCommand(command, { undoMessage }))) return;
@@ -57,32 +63,35 @@ export function TransactionSelectionBar({ transactions, selection, staysActive =
     );
   }
 
-  const deleteSelection = () =>
-    runBulkCommand(
-      (tx) => deleteTransactions(tx, getIds(selected)),
-      `${formatCount(selected.length, 'transaction')} deleted`,
-    );
+  async function deleteSelection() {
+    const countLabel = formatCount(selected.length, 'transaction');
+    const isConfirmed =
+      selected.length <= MAX_UNCONFIRMED_DELETE_COUNT ||
+      (await confirm({
+        title: `Delete ${countLabel}?`,
+        message: 'They will no longer count in your balances, budgets and analytics.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await runBulkCommand((tx) => deleteTransactions(tx, getIds(selected)), `${countLabel} deleted`);
+  }
 
   return (
     <SelectionBar selectedCount={selected.length} onCancel={selection.clearSelection}>
-      <IconButton
-        icon={CheckCheck}
-        color="text"
-        label="Select all shown"
-        onPress={() => selection.selectIds(getIds(transactions))}
-      />
+      <IconButton icon={CheckCheck} color="text" label="Select all" onPress={selectAll} />
       <IconButton
         icon={Tag}
         color="accent"
         label="Categorise selected"
-        isDisabled={categorizable.length === 0}
+        isDisabled={isLoading || categorizable.length === 0}
         onPress={categorizeSelection}
       />
       <IconButton
         icon={Trash2}
         color="red"
         label="Delete selected"
-        isDisabled={selected.length === 0}
+        isDisabled={isLoading || selected.length === 0}
         onPress={deleteSelection}
       />
     </SelectionBar>

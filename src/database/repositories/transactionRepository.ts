@@ -66,6 +66,21 @@ export async function listTransactions(
   return selectTransactions(db, await buildFilterCondition(db, filter), limit);
 }
 
+/** What a bulk action needs to know about a transaction. */
+export type TransactionSummary = Pick<TransactionListItem, 'id' | 'type' | 'flow'>;
+
+/** Returns every match of `filter`, unordered and without paging. */
+export async function listTransactionSummaries(
+  db: DatabaseHandle,
+  filter: TransactionFilter,
+): Promise<TransactionSummary[]> {
+  const condition = await buildFilterCondition(db, filter);
+  return db
+    .select({ id: transactions.id, type: transactions.type, flow: CASH_FLOW })
+    .from(transactions)
+    .where(and(isLive(transactions), condition));
+}
+
 /** `dayTotals` cover whole days, also where `limit` ends the page in the middle of one. */
 export async function getTransactionPage(
   db: DatabaseHandle,

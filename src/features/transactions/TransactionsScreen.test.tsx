@@ -69,8 +69,69 @@ describe('TransactionsScreen', () => {
     await renderTransactions();
 
     await triggerRowAction(/^Lunch/, 'Select');
-    await pressButtons('Select all shown', 'Categorise selected');
+    await pressButtons('Select all');
+    await screen.findByText('3 selected');
+    await pressButtons('Categorise selected');
 
     expect(await screen.findByText(/^Select only expenses or only income/)).toBeOnTheScreen();
+  });
+});
+
+describe('"Select all" with more matches than a page', () => {
+  /** Selects 60 expenses of €1, and filters out an income of €10. */
+  async function selectAllExpenses() {
+    const ledger = await createTestLedger({ expense: ['Food'] });
+    const cash = await ledger.seedAccount('Cash');
+    await ledger.seedTransaction({ type: 'income' });
+    await ledger.seedTransaction({ amountMinor: 100, note: 'Tram', accountId: cash.id });
+    for (let index = 0; index < 58; index += 1) {
+      await ledger.seedTransaction({ amountMinor: 100, occurredAt: '2027-03-02T12:00' });
+    }
+    await ledger.seedTransaction({ amountMinor: 100, note: 'Lunch' });
+    await renderFinanceTab(ledger, 'Transactions');
+    await pressButtons('Type');
+    await pressElement('radio', 'Expense');
+    await triggerRowAction(/^Lunch/, 'Select');
+    await pressButtons('Select all');
+    await screen.findByText('60 selected');
+    return ledger;
+  }
+
+  it('categorizes every match except a deselected one', async () => {
+    const ledger = await selectAllExpenses();
+
+    await pressElement('checkbox', /^Lunch/);
+    await pressButtons('Categorise selected');
+    await pressElement('radio', 'Food');
+
+    await screen.findByText('59 transactions categorised');
+    expect(await ledger.getSpending('Food')).toBe(5900);
+  });
+
+  it('deletes every match after a confirmation', async () => {
+    const ledger = await selectAllExpenses();
+
+    await pressButtons('Delete selected', 'Delete');
+
+    await screen.findByText('60 transactions deleted');
+    expect(await ledger.getBalancesByName()).toEqual({ Bank: 1000, Cash: 0 });
+  });
+
+  it('restores every deleted match on Undo', async () => {
+    const ledger = await selectAllExpenses();
+
+    await pressButtons('Delete selected', 'Delete', 'Undo');
+
+    await screen.findByText('Lunch');
+    expect(await ledger.getBalancesByName()).toEqual({ Bank: -4900, Cash: -100 });
+  });
+
+  it('counts only the matches of a narrower filter', async () => {
+    await selectAllExpenses();
+
+    await pressButtons('Account');
+    await pressElement('radio', /^Bank/);
+
+    expect(await screen.findByText('59 selected')).toBeOnTheScreen();
   });
 });

@@ -120,6 +120,18 @@ describe('deleteTransactions', () => {
 
     expect(await ledger.getBalancesByName()).toEqual({ Bank: 0 });
   });
+
+  it('deletes nothing when one of the transactions is deleted already', async () => {
+    const ledger = await createTestLedger();
+    const live = await ledger.seedTransaction({});
+    const deleted = await ledger.seedTransaction({});
+    await ledger.execute(deleteTransactions, [deleted.id]);
+
+    const result = ledger.execute(deleteTransactions, [live.id, deleted.id]);
+
+    await expect(result).rejects.toThrow('This item has been deleted');
+    expect(await ledger.getBalancesByName()).toEqual({ Bank: -1000 });
+  });
 });
 
 describe('categorizeTransactions', () => {

@@ -1,7 +1,12 @@
-import { findRecord, getRecord } from '@/database/readRecords';
+import {
+  findRecord,
+  getRecord,
+  listStoredRecords,
+  RecordNotFoundError,
+} from '@/database/readRecords';
 import { getCategoryTree } from '@/database/repositories/categoryRepository';
 import type { DatabaseHandle, WriteTransaction } from '@/database/types';
-import { deleteRecord, insertRecord, updateRecord } from '@/database/write/writeRecords';
+import { insertRecord, updateRecord, writeUserEdits } from '@/database/write/writeRecords';
 import { DomainError, parseInput } from '@/domain/errors';
 import type { DomainEvent } from '@/domain/events';
 import { findCategory, type CategoryTree } from '@/domain/finance/categoryTree';
@@ -87,11 +92,23 @@ export async function updateTransaction(
   return updateRecord(tx, 'transaction', id, fields);
 }
 
+/** Reads all of `ids` in one query. Throws when one of them is missing or deleted. */
+async function getTransactions(db: DatabaseHandle, ids: readonly string[]): Promise<Transaction[]> {
+  const stored = await listStoredRecords(db, 'transaction', ids);
+  const live = stored.filter(({ deletedAt }) => deletedAt === null);
+  if (live.length < new Set(ids).size) throw new RecordNotFoundError();
+  return live;
+}
+
 export async function deleteTransactions(
   tx: WriteTransaction,
   ids: readonly string[],
 ): Promise<void> {
-  for (const id of ids) await deleteRecord(tx, 'transaction', id);
+  const edits = (await getTransactions(tx.db, ids)).map((before) => ({
+    before,
+    after: { ...before, deletedAt: tx.now },
+  }));
+  await writeUserEdits(tx, 'transaction', edits);
 }
 
 /** Skips transfers, which have no category. */
@@ -101,11 +118,12 @@ export async function categorizeTransactions(
   categoryId: string | null,
 ): Promise<void> {
   const tree = await getCategoryTree(tx.db);
-  for (const id of ids) {
-    const { type } = await getRecord(tx.db, 'transaction', id);
-    if (type === 'transfer') continue;
-    await updateRecord(tx, 'transaction', id, {
-      categoryId: validateCategory(tree, { type, categoryId }),
-    });
-  }
+  const edits = (await getTransactions(tx.db, ids))
+    .filter(({ type }) => type !== 'transfer')
+    .map((before) => ({
+      before,
+      after: { ...before, categoryId: validateCategory(tree, { type: before.type, categoryId }) },
+    }))
+    .filter(({ before, after }) => after.categoryId !== before.categoryId);
+  await writeUserEdits(tx, 'transaction', edits);
 }
