@@ -49,6 +49,8 @@ test('category merge, delete and recent changes', async ({ page }) => {
   await tapButton(page, 'Delete');
   await captureScreen(page, 'categories-delete');
   await page.getByRole('checkbox', { name: /^Delete 2 subcategories/ }).tap();
+  await tapButton(page, 'All categories');
+  await captureScreen(page, 'categories-delete-all');
   await tapRadio(page, 'Shopping');
   await captureScreen(page, 'categories-delete-preview');
   await tapButton(page, 'Move and delete');

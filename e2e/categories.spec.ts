@@ -53,6 +53,7 @@ for (const { title, action, option, confirmLabel, target } of [
     const expectedTotal = (await getTotal(page, 'Cafés')) + (await getTotal(page, target));
 
     await selectAction(page, 'Cafés', action);
+    if (action === 'Delete') await tapButton(page, 'All categories');
     await tapRadio(page, option);
     await expect(getVisibleText(page, /^\d+ transactions (move|become)/)).toBeVisible();
     await tapButton(page, confirmLabel);

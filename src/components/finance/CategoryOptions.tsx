@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   formatCategoryPath,
   getCategoryPath,
@@ -22,6 +24,8 @@ type Props = {
   /** Null selects `noneLabel`, and undefined selects nothing. */
   selectedId: string | null | undefined;
   noneLabel?: string;
+  /** Rows that follow the categories. */
+  trailingRows?: ReactNode[];
   onSelect(categoryId: string | null): void;
 };
 
@@ -32,6 +36,7 @@ export function CategoryOptions({
   searchText,
   selectedId,
   noneLabel,
+  trailingRows,
   onSelect,
 }: Props) {
   const matches = categories.filter(({ id }) =>
@@ -77,6 +82,7 @@ export function CategoryOptions({
       {matches.length === 0 && searchText.trim() !== '' && (
         <Row title="No category matches" titleColor="textSecondary" />
       )}
+      {trailingRows}
     </RowGroup>
   );
 }

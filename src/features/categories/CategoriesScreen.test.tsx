@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { listRecords } from '@/database/readRecords';
 import { fillField, pressElement } from '@dev/testing/renderApp';
@@ -34,6 +35,20 @@ describe('CategoriesScreen', () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Hobby details, €12.50' })).toBeOnTheScreen();
+  });
+
+  it('shows the total below the name when the text is enlarged on a narrow phone', async () => {
+    const window = Dimensions.get('window');
+    const getDimensions = jest.spyOn(Dimensions, 'get');
+    getDimensions.mockReturnValue({ ...window, width: 320, fontScale: 1.3 });
+
+    try {
+      await renderCategories(({ seedExpense }) => seedExpense('Home', 1250));
+
+      expect(await screen.findByRole('button', { name: 'Home' })).toHaveTextContent('Home€12.50');
+    } finally {
+      getDimensions.mockRestore();
+    }
   });
 
   it('finds a collapsed subcategory by search', async () => {
@@ -142,6 +157,18 @@ describe('CategoriesScreen', () => {
     expect(screen.getByRole('button', { name: 'Move and delete' })).toBeDisabled();
   });
 
+  it('keeps a replacement that was found by search among the suggestions', async () => {
+    await renderCategories(undefined, ['A', 'A/B', 'C', 'D', 'E', 'Travel']);
+    await pressButtons('Actions for A', 'Delete');
+    await expectUncheckedOptions(['C', 'D', 'Leave uncategorised']);
+
+    await fillField('Find a category', 'tra');
+    await pressElement('radio', 'Travel');
+
+    expect(await screen.findByRole('radio', { name: 'C' })).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Travel' })).toBeChecked();
+  });
+
   it('moves the budget of a deleted category when asked to', async () => {
     const ledger = await renderCategories(({ seedBudget }) => seedBudget('Home', 15_000));
 
@@ -160,7 +187,9 @@ describe('CategoriesScreen', () => {
       await seedTransaction({ amountMinor: 400 });
     });
 
-    await pressButtons(/^Uncategorised/, 'Select all shown', 'Categorise selected');
+    await pressButtons(/^Uncategorised/, 'Select all');
+    await screen.findByText('2 selected');
+    await pressButtons('Categorise selected');
     await pressElement('radio', 'Home');
 
     await screen.findByText('All categorised');

@@ -34,7 +34,10 @@ type Props = {
   onOpenMenu(): void;
 };
 
-/** The name of a parent expands it. The name of a leaf, and every total, opens the details. */
+/**
+ * The name of a parent expands it. The name of a leaf, and a total at the end, opens the details.
+ * In a compact window the total goes below the name, so that the name has the row's width.
+ */
 export function CategoryRow({
   row,
   amounts = [],
@@ -62,8 +65,14 @@ export function CategoryRow({
     const amountText = formatAmount(budgetProgress.amountMinor, budgetProgress.budget.currency, {
       fraction: 'auto',
     });
-    const usageText = `${getBudgetPercent(budgetProgress)}% of ${amountText}`;
-    return isCompact ? usageText : `${usageText} budget`;
+    return `${getBudgetPercent(budgetProgress)}% of ${amountText} budget`;
+  }
+
+  function getCompactSubtitle(): string {
+    const usageText = budgetProgress && `${getBudgetPercent(budgetProgress)}% used`;
+    return [...formatAmounts(amounts), archived ? 'Archived' : usageText]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   function getPressProps() {
@@ -78,7 +87,7 @@ export function CategoryRow({
       : { onPress: onOpen };
   }
 
-  const subtitle = getSubtitle();
+  const subtitle = isCompact ? getCompactSubtitle() : getSubtitle();
   return (
     <HStack isFlexible>
       <Touchable
@@ -98,7 +107,7 @@ export function CategoryRow({
               variant="rowTitle"
               weight={depth > 0 ? 'medium' : 'semibold'}
               color={archived ? 'textSecondary' : 'text'}
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.name}
             >
               {name}
@@ -123,13 +132,15 @@ export function CategoryRow({
         )
       ) : (
         <>
-          <Touchable
-            aria-label={`${name} details, ${formatAmounts(amounts).join(', ')}`}
-            onPress={onOpen}
-            style={styles.amount}
-          >
-            <CategoryAmount amounts={amounts} isMuted={depth > 0} />
-          </Touchable>
+          {!isCompact && (
+            <Touchable
+              aria-label={`${name} details, ${formatAmounts(amounts).join(', ')}`}
+              onPress={onOpen}
+              style={styles.amount}
+            >
+              <CategoryAmount amounts={amounts} isMuted={depth > 0} />
+            </Touchable>
+          )}
           <IconButton
             icon={Ellipsis}
             size={18}

@@ -10,6 +10,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { FLOW_BY_KIND } from '@/domain/finance/categoryAmounts';
 import { listCategories } from '@/domain/finance/categoryTree';
+import { useAmountsFormatter } from '@/hooks/useAmountsFormatter';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 
 import { CategoryAmount } from './CategoryAmount';
 import type { CategoryOverview } from './useCategoryOverview';
@@ -22,6 +24,9 @@ export function CategoryTreeFooter({
   onToggleArchived,
 }: Props) {
   const navigation = useNavigation();
+  const formatAmounts = useAmountsFormatter();
+  const isCompact = useIsCompactWindow();
+  const amounts = amountsById.get(null) ?? [];
   const archivedCount = listCategories(tree, kind).filter(({ archived }) => archived).length;
   const openUncategorized = () =>
     navigation.navigate('TransactionList', {
@@ -35,9 +40,9 @@ export function CategoryTreeFooter({
       <RowGroup>
         <Row
           title={UNCATEGORIZED_LABEL}
-          subtitle="Sort in bulk"
+          subtitle={isCompact ? formatAmounts(amounts).join(' · ') : 'Sort in bulk'}
           leading={<IconTile {...getCategoryIcon(null)} />}
-          trailing={<CategoryAmount amounts={amountsById.get(null)} />}
+          trailing={!isCompact && <CategoryAmount amounts={amounts} />}
           hasChevron
           onPress={openUncategorized}
         />

@@ -9,6 +9,7 @@ import { listSiblings } from '@/domain/finance/categoryEdits';
 import { formatDate } from '@/domain/time/formatTime';
 import { useAmountsFormatter } from '@/hooks/useAmountsFormatter';
 import { useToday } from '@/hooks/useClock';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import type { Selection } from '@/hooks/useSelection';
 import { SPACING } from '@/theme';
 
@@ -30,12 +31,14 @@ export function CategoryTreeView({ overview, searchText, selection }: Props) {
   const { expandedIds, toggleExpanded } = useExpansionStore((state) => state);
   const [showsArchived, setShowsArchived] = useState(false);
   const fontScale = Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
+  const isCompact = useIsCompactWindow();
   const isSearching = searchText.trim() !== '';
   const rows = buildTreeRows(listSiblings(tree, { kind, parentId: null }), {
     expandedIds,
     searchText,
     showsArchived,
     showsAddRows: !selection.isSelecting,
+    isCompact,
     fontScale,
   });
 

@@ -1,7 +1,7 @@
 import ListTree from 'lucide-react-native/icons/list-tree';
 import { useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { CategoryOptions } from '@/components/finance/CategoryOptions';
 import { SearchField } from '@/components/forms/SearchField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -20,8 +20,10 @@ import { formatCount } from '@/domain/text';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { summarizeCategoryTransactions } from '@/services/finance/categoryRemoval';
 
+import { BudgetEffectRow } from './BudgetEffectRow';
 import { EffectRow } from './EffectRow';
-import { RemovalEffects, UNDO_FOOTNOTE } from './RemovalEffects';
+import { RemovalEffects } from './RemovalEffects';
+import { ReplacementOptions } from './ReplacementOptions';
 import { useRemovalPreview } from './useRemovalPreview';
 
 function getPrompt(sourceCount: number, transactionCount = 0): string {
@@ -54,10 +56,10 @@ export function DeleteSheet({ tree, sources, onClose }: Props) {
   const candidates = listCategories(tree, sources[0]?.kind).filter(
     ({ id, archived }) => !archived && isValidTarget(tree, removal, id),
   );
-  const selectedCandidates = candidates.filter(({ id }) => id === selectedId);
-  // After a choice the list shrinks to it, which leaves room for the preview.
-  const hasChoice = selectedId === null || selectedCandidates.length > 0;
+  const hasChoice = selectedId === null || candidates.some(({ id }) => id === selectedId);
   const previewQuery = useRemovalPreview(removal, hasChoice);
+  const budgetEffects = (hasChoice && previewQuery.data?.budgetPlan.effects) || [];
+  const budgetChoices = budgetEffects.filter(({ type }) => type === 'choice');
   const summaryQuery = useDatabaseQuery({
     key: ['deletedCategoryTransactions', useId(), deletesChildren],
     topics: ['transaction'],
@@ -65,7 +67,8 @@ export function DeleteSheet({ tree, sources, onClose }: Props) {
     read: (db) => summarizeCategoryTransactions(db, tree, deletesChildren ? subtreeNodes : sources),
   });
 
-  function selectTarget(id: string | null | undefined) {
+  function selectTarget(id: string | null) {
+    Keyboard.dismiss();
     setSelectedId(id);
     setKeptBudgets({});
     setSearchText('');
@@ -75,12 +78,7 @@ export function DeleteSheet({ tree, sources, onClose }: Props) {
     <Sheet
       title={`Delete ${describeCategories(tree, sourceIds)}?`}
       message={getPrompt(sources.length, summaryQuery.data?.transactionCount)}
-      toolbar={
-        !hasChoice && (
-          <SearchField label="Find a category" value={searchText} onChange={setSearchText} />
-        )
-      }
-      footnote={UNDO_FOOTNOTE}
+      toolbar={<SearchField label="Find a category" value={searchText} onChange={setSearchText} />}
       footer={
         <>
           <Button label="Cancel" variant="secondary" onPress={onClose} />
@@ -94,45 +92,39 @@ export function DeleteSheet({ tree, sources, onClose }: Props) {
         </>
       }
     >
-      {descendantCount > 0 && (
-        <RowGroup>
-          <EffectRow
-            icon={ListTree}
-            title={`Delete ${formatCount(descendantCount, 'subcategory', 'subcategories')} too`}
-            subtitle={descendantCount === 1 ? 'Otherwise it moves up' : 'Otherwise they move up'}
-            isChecked={deletesChildren}
-            onToggle={() => setDeletesChildren(!deletesChildren)}
-          />
-        </RowGroup>
+      <ReplacementOptions
+        tree={tree}
+        sources={sources}
+        candidates={candidates}
+        searchText={searchText}
+        selectedId={hasChoice ? selectedId : undefined}
+        onSelect={selectTarget}
+      />
+      {(descendantCount > 0 || budgetChoices.length > 0) && (
+        <Section title="Also">
+          <RowGroup>
+            {descendantCount > 0 && (
+              <EffectRow
+                icon={ListTree}
+                title={`Delete ${formatCount(descendantCount, 'subcategory', 'subcategories')} too`}
+                subtitle={
+                  descendantCount === 1 ? 'Otherwise it moves up' : 'Otherwise they move up'
+                }
+                isChecked={deletesChildren}
+                onToggle={() => setDeletesChildren(!deletesChildren)}
+              />
+            )}
+            {budgetChoices.map((effect) => (
+              <BudgetEffectRow
+                key={effect.budget.id}
+                effect={effect}
+                onChoose={(choices) => setKeptBudgets({ ...keptBudgets, ...choices })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
       )}
-      <Section
-        title="Replacement"
-        action={
-          hasChoice
-            ? {
-                label: 'Change',
-                accessibilityLabel: 'Change replacement',
-                onPress: () => selectTarget(undefined),
-              }
-            : undefined
-        }
-      >
-        <CategoryOptions
-          tree={tree}
-          categories={hasChoice ? selectedCandidates : candidates}
-          searchText={searchText}
-          selectedId={selectedId}
-          noneLabel={hasChoice && selectedId !== null ? undefined : 'Leave uncategorised'}
-          onSelect={selectTarget}
-        />
-      </Section>
-      {hasChoice && (
-        <RemovalEffects
-          query={previewQuery}
-          removal={removal}
-          onChangeKeptBudgets={setKeptBudgets}
-        />
-      )}
+      {hasChoice && <RemovalEffects query={previewQuery} removal={removal} />}
     </Sheet>
   );
 }

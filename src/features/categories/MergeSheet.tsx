@@ -18,7 +18,7 @@ import { formatList } from '@/domain/text';
 import { useCategoryTree } from '@/hooks/useFinance';
 import { SIZES, SPACING } from '@/theme';
 
-import { RemovalEffects, UNDO_FOOTNOTE } from './RemovalEffects';
+import { RemovalEffects } from './RemovalEffects';
 import { useRemovalPreview } from './useRemovalPreview';
 
 const MAX_TILE_COUNT = 2;
@@ -67,7 +67,7 @@ export function MergeSheet({ initialMerge, onClose }: Props) {
   return (
     <Sheet
       title="Merge categories"
-      footnote={UNDO_FOOTNOTE}
+      footnote="You can undo this from Recent changes."
       footer={
         <>
           <Button label="Cancel" variant="secondary" onPress={onClose} />

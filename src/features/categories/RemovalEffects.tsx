@@ -19,8 +19,6 @@ import type { RemovalPreview } from '@/services/finance/categoryRemoval';
 import { BudgetEffectRow } from './BudgetEffectRow';
 import { EffectRow } from './EffectRow';
 
-export const UNDO_FOOTNOTE = 'You can undo this from Recent changes.';
-
 /** The effects that name a list of records, with the singular and plural of their titles. */
 const LIST_EFFECTS = [
   {
@@ -75,7 +73,8 @@ function TransactionEffectRow({
 type Props = {
   query: UseQueryResult<RemovalPreview>;
   removal: CategoryRemoval;
-  onChangeKeptBudgets(keptBudgets: Record<string, boolean>): void;
+  /** Without it, the budgets that need a choice are omitted, for the caller to list. */
+  onChangeKeptBudgets?(keptBudgets: Record<string, boolean>): void;
 };
 
 export function RemovalEffects({ query, removal, onChangeKeptBudgets }: Props) {
@@ -91,13 +90,17 @@ export function RemovalEffects({ query, removal, onChangeKeptBudgets }: Props) {
               preview={preview}
               isReplaced={removal.targetId !== null || preview.mergedChildren.length > 0}
             />
-            {preview.budgetPlan.effects.map((effect) => (
-              <BudgetEffectRow
-                key={effect.budget.id}
-                effect={effect}
-                onChoose={(choices) => onChangeKeptBudgets({ ...removal.keptBudgets, ...choices })}
-              />
-            ))}
+            {preview.budgetPlan.effects
+              .filter(({ type }) => type !== 'choice' || onChangeKeptBudgets)
+              .map((effect) => (
+                <BudgetEffectRow
+                  key={effect.budget.id}
+                  effect={effect}
+                  onChoose={(choices) =>
+                    onChangeKeptBudgets?.({ ...removal.keptBudgets, ...choices })
+                  }
+                />
+              ))}
             {LIST_EFFECTS.filter(({ key }) => preview[key].length > 0).map(
               ({ key, icon, singular, plural }) => (
                 <EffectRow

@@ -20,6 +20,7 @@ const rows = buildTreeRows(
     searchText: '',
     showsArchived: false,
     showsAddRows: true,
+    isCompact: false,
     fontScale: 1.3,
   },
 );

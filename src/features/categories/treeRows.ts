@@ -6,8 +6,9 @@ import { SPACING } from '@/theme';
 
 export const CARD_GAP = SPACING.md;
 export const INDENT_WIDTH = SPACING.xl;
-const ROOT_ROW_HEIGHT = 64;
-const CHILD_ROW_HEIGHT = 48;
+// Both heights fit a name of two lines.
+const SUBTITLED_ROW_HEIGHT = 64;
+const PLAIN_ROW_HEIGHT = 48;
 // The part of a row's height, at its top and at its bottom, in which a drop reorders.
 const EDGE_FRACTION = 0.28;
 
@@ -34,6 +35,8 @@ type TreeOptions = {
   searchText: string;
   showsArchived: boolean;
   showsAddRows: boolean;
+  /** Subcategories then have a subtitle too. */
+  isCompact: boolean;
   fontScale: number;
 };
 
@@ -73,8 +76,9 @@ export function buildTreeRows(roots: readonly CategoryNode[], options: TreeOptio
   let top = 0;
   for (const contents of roots.filter(isListed).map(listContents)) {
     for (const [index, content] of contents.entries()) {
+      const hasSubtitle = index === 0 || (options.isCompact && content.type === 'category');
       const height = Math.round(
-        (index === 0 ? ROOT_ROW_HEIGHT : CHILD_ROW_HEIGHT) * options.fontScale,
+        (hasSubtitle ? SUBTITLED_ROW_HEIGHT : PLAIN_ROW_HEIGHT) * options.fontScale,
       );
       rows.push({
         ...content,
