@@ -12,7 +12,7 @@ import { getCenter, startTouch } from './support/touch';
 
 /** Returns the month's total, in cents, on the row of the category or of Uncategorised. */
 async function getTotal(page, name) {
-  const text = await getButton(page, new RegExp(`^${name} (details|Sort)`)).innerText();
+  const text = await getButton(page, new RegExp(`^${name} (details|Categorise)`)).innerText();
   return Number(text.replace(/\D/g, ''));
 }
 

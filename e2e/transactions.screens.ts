@@ -1,5 +1,6 @@
 import { getField, openApp, tapButton, tapRadio, test } from './support/app';
 import { captureScreen } from './support/screenshots';
+import { selectAllTransactions } from './transactionsSetup';
 
 test('transaction list', async ({ page }) => {
   await openApp(page, { path: 'transactions', seed: 'demo' });
@@ -10,6 +11,14 @@ test('transaction list', async ({ page }) => {
   await tapButton(page, 'Search transactions');
   await getField(page, 'Note, category or amount').fill('yacht');
   await captureScreen(page, 'transactions-no-results');
+});
+
+test('transaction selection', async ({ page }) => {
+  await openApp(page, { path: 'transactions', seed: 'demo' });
+  await selectAllTransactions(page);
+  await captureScreen(page, 'transactions-selection');
+  await tapButton(page, 'Delete selected');
+  await captureScreen(page, 'transactions-delete-all');
 });
 
 test('transaction editor', async ({ page }) => {

@@ -10,6 +10,7 @@ import {
   test,
 } from './support/app';
 import { swipeElement } from './support/touch';
+import { selectAllTransactions } from './transactionsSetup';
 
 async function submitTransfer(page, targetAccountOptions) {
   await openApp(page, { path: 'accounts' });
@@ -50,6 +51,20 @@ test('Undo restores a transaction that was deleted by swiping', async ({ page })
   await tapButton(page, 'Undo');
 
   await expect(row).toBeVisible();
+});
+
+test('Undo restores a year of transactions that were deleted with "Select all"', async ({
+  page,
+}) => {
+  await openApp(page, { path: 'transactions', seed: 'demo' });
+  await selectAllTransactions(page);
+  await tapButton(page, 'Delete selected');
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Undo');
+
+  await expect(getButton(page, /^Weekly shop/)).toBeVisible();
+  await openTab(page, 'Accounts');
+  await expect(getButton(page, 'Bank, €2,940.50')).toBeVisible();
 });
 
 test('scrolling loads the pages of earlier months', async ({ page }) => {

@@ -12,6 +12,7 @@ import { formatList } from '@/domain/text';
 import { useAmountsFormatter } from '@/hooks/useAmountsFormatter';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { SPACING, type ColorName } from '@/theme';
 
 import { getCategoryIcon } from './categoryIcons';
@@ -47,6 +48,7 @@ export function BudgetCard({ progress, showsDates = false, onPress }: Props) {
   const today = useToday();
   const { formatAmount } = useFormatters();
   const formatAmounts = useAmountsFormatter();
+  const isCompact = useIsCompactWindow();
   const { category, spentMinor, amountMinor, state, excludedAmounts } = progress;
   const { currency } = progress.budget;
   const color = BUDGET_STATE_COLORS[state];
@@ -55,6 +57,17 @@ export function BudgetCard({ progress, showsDates = false, onPress }: Props) {
     excludedAmounts.length > 0 &&
       `Counts ${currency} only, so ${formatList(formatAmounts(excludedAmounts))} is left out`,
   ].filter(Boolean);
+
+  const amountsRow = (
+    <HStack justify="space-between" isWrapping style={styles.amounts}>
+      <Text variant="caption" color="textSecondary" isTabular>
+        {formatAmount(spentMinor, currency)} of {formatAmount(amountMinor, currency)}
+      </Text>
+      <Text variant="caption" color="textSecondary" isTabular>
+        {formatRemaining(formatAmount, progress.remainingMinor, currency)}
+      </Text>
+    </HStack>
+  );
 
   return (
     <Card onPress={onPress}>
@@ -69,14 +82,7 @@ export function BudgetCard({ progress, showsDates = false, onPress }: Props) {
               {getBudgetPercent(progress)}%
             </Text>
           </HStack>
-          <HStack justify="space-between" isWrapping style={styles.amounts}>
-            <Text variant="caption" color="textSecondary" isTabular>
-              {formatAmount(spentMinor, currency)} of {formatAmount(amountMinor, currency)}
-            </Text>
-            <Text variant="caption" color="textSecondary" isTabular>
-              {formatRemaining(formatAmount, progress.remainingMinor, currency)}
-            </Text>
-          </HStack>
+          {!isCompact && amountsRow}
         </VStack>
       </HStack>
       <ProgressBar
@@ -85,6 +91,7 @@ export function BudgetCard({ progress, showsDates = false, onPress }: Props) {
         color={color}
         markerFraction={getElapsedFraction(progress.window, today)}
       />
+      {isCompact && amountsRow}
       {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {notes.join(' · ')}

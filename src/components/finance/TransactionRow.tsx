@@ -40,7 +40,7 @@ type Props = {
   transaction: TransactionListItem;
   /** Shown below the amount, such as a running balance or a date. */
   caption?: string;
-  /** In one account's list, a transfer is signed from that account's side. */
+  /** In one account's list, a transfer is signed from its side, and other rows omit its name. */
   viewedAccountId?: string;
   selection?: Selection;
 };
@@ -53,8 +53,10 @@ export function TransactionRow({ transaction, caption, viewedAccountId, selectio
   const { icon, color, label, detail } = getAppearance(transaction);
   const title = note.trim() || label;
   const isAutomatic = transaction.automationRunId !== null;
-  const accountLabel = [accountName, toAccountName].filter(Boolean).join(' → ');
+  const showsAccount = viewedAccountId === undefined || type === 'transfer';
+  const accountLabel = showsAccount && [accountName, toAccountName].filter(Boolean).join(' → ');
   const details = [isAutomatic ? 'Automatic' : detail !== title && detail, accountLabel];
+  const detailsText = details.filter(Boolean).join(' · ');
   const changeMinor = getBalanceChange(transaction, viewedAccountId ?? transaction.accountId);
   const amountText =
     type === 'transfer' && viewedAccountId === undefined
@@ -71,12 +73,14 @@ export function TransactionRow({ transaction, caption, viewedAccountId, selectio
       rightAction={{ label: 'Delete', icon: Trash2, color: 'red', onTrigger: deleteTransaction }}
       title={title}
       subtitle={
-        <HStack gap="xs">
-          {isAutomatic && <Icon icon={Workflow} size={13} />}
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        </HStack>
+        detailsText && (
+          <HStack gap="xs">
+            {isAutomatic && <Icon icon={Workflow} size={13} />}
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
+              {detailsText}
+            </Text>
+          </HStack>
+        )
       }
       leading={<IconTile icon={icon} color={color} />}
       trailing={<RowAmount text={amountText} color={AMOUNT_COLORS[type]} caption={caption} />}

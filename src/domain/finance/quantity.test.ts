@@ -1,4 +1,4 @@
-import { formatQuantity, parseQuantity } from './quantity';
+import { formatQuantity, formatQuantityInput, parseQuantity } from './quantity';
 
 describe('parseQuantity', () => {
   it.each([
@@ -23,6 +23,14 @@ describe('parseQuantity', () => {
   });
 
   it('reads back a formatted quantity that resembles a grouped integer', () => {
-    expect(parseQuantity(formatQuantity('1.125', 'de-DE'), 'de-DE')).toEqual({ quantity: '1.125' });
+    expect(parseQuantity(formatQuantityInput('1.125', 'de-DE'), 'de-DE')).toEqual({
+      quantity: '1.125',
+    });
+  });
+});
+
+describe('formatQuantity', () => {
+  it('groups the integer digits and keeps every decimal', () => {
+    expect(formatQuantity('987654.123456789012345678', 'de-DE')).toBe('987.654,123456789012345678');
   });
 });

@@ -1,3 +1,4 @@
+import { groupAmountInput } from '../money/formatAmount';
 import { getDecimalSeparator, MAX_INTEGER_DIGITS, parseDecimal } from '../money/parseAmount';
 
 const MAX_FRACTION_DIGITS = 18;
@@ -22,7 +23,12 @@ export function parseQuantity(
   return { quantity: fractionDigits ? `${integerDigits}.${fractionDigits}` : integerDigits };
 }
 
-/** Keeps every digit. parseQuantity reads the result back as `quantity`. */
-export function formatQuantity(quantity: string, locale: string): string {
+/** Returns ungrouped text for a field. parseQuantity reads it back as `quantity`. */
+export function formatQuantityInput(quantity: string, locale: string): string {
   return quantity.replace('.', getDecimalSeparator(locale));
+}
+
+/** Keeps every digit, and groups those before the decimal separator. */
+export function formatQuantity(quantity: string, locale: string): string {
+  return groupAmountInput(formatQuantityInput(quantity, locale), locale);
 }

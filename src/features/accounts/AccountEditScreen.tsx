@@ -13,8 +13,9 @@ import { RowGroup } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { StackScreen } from '@/components/ui/Screen';
-import { HStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
 import { isAccountUsed } from '@/database/repositories/accountRepository';
 import {
   ACCOUNT_TYPE_LABELS,
@@ -69,19 +70,24 @@ function AccountForm({ account, initialValues }: FormProps) {
           onChangeText={(name) => setValues({ name })}
           error={getError('name')}
         />
-        <HStack role="radiogroup" aria-label="Type" isWrapping style={styles.types}>
-          {ACCOUNT_TYPES.map((type) => (
-            <Chip
-              key={type}
-              role="radio"
-              label={ACCOUNT_TYPE_LABELS[type]}
-              icon={ACCOUNT_ICONS[type].icon}
-              iconColor={ACCOUNT_ICONS[type].color}
-              isSelected={type === values.type}
-              onPress={() => setValues({ type })}
-            />
-          ))}
-        </HStack>
+        <VStack>
+          <Text aria-hidden variant="caption" color="textSecondary">
+            Type
+          </Text>
+          <HStack role="radiogroup" aria-label="Type" isWrapping style={styles.types}>
+            {ACCOUNT_TYPES.map((type) => (
+              <Chip
+                key={type}
+                role="radio"
+                label={ACCOUNT_TYPE_LABELS[type]}
+                icon={ACCOUNT_ICONS[type].icon}
+                iconColor={ACCOUNT_ICONS[type].color}
+                isSelected={type === values.type}
+                onPress={() => setValues({ type })}
+              />
+            ))}
+          </HStack>
+        </VStack>
         <AmountField
           label="Opening balance"
           currency={values.currency}

@@ -47,6 +47,14 @@ describe('AccountEditScreen', () => {
 });
 
 describe('AccountDetailScreen', () => {
+  it('omits the account’s own name from its rows', async () => {
+    await renderAccounts(({ seedTransaction }) => seedTransaction({ note: 'Lunch' }));
+
+    await pressButtons(/^Bank, /);
+
+    expect(await screen.findByRole('button', { name: /^Lunch/ })).not.toHaveTextContent(/Bank/);
+  });
+
   it('shows the balance after each transaction', async () => {
     await renderAccounts(async ({ seedAccount, seedTransaction, account }) => {
       const cash = await seedAccount('Cash');

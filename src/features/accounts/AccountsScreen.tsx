@@ -19,6 +19,8 @@ import { CashFlowTile } from './CashFlowTile';
 import { NetWorthCard } from './NetWorthCard';
 import { useAccountOverview, type AccountOverview } from './useAccountOverview';
 
+const MAX_COLUMN_FIGURE_LENGTH = 14;
+
 export function AccountsScreen() {
   const { navigate } = useNavigation();
   const { formatAmount } = useFormatters();
@@ -53,21 +55,28 @@ export function AccountsScreen() {
     if (accounts.length === 0)
       return <NoAccounts hint="Add your bank, your card or the cash in your pocket." />;
     const archivedAccounts = accounts.filter(({ archived }) => archived);
+    const hasLongFigure = [overview.incomeMinor, overview.spendingMinor].some(
+      (amountMinor) =>
+        formatAmount(amountMinor, netWorth.currency).length > MAX_COLUMN_FIGURE_LENGTH,
+    );
+    const TileLayout = hasLongFigure ? VStack : HStack;
     return (
       <>
         <NetWorthCard overview={overview} />
-        <HStack gap="md">
+        <TileLayout gap="md" align="stretch">
           <CashFlowTile
             flow="income"
             amountMinor={overview.incomeMinor}
             currency={netWorth.currency}
+            isFullWidth={hasLongFigure}
           />
           <CashFlowTile
             flow="spending"
             amountMinor={overview.spendingMinor}
             currency={netWorth.currency}
+            isFullWidth={hasLongFigure}
           />
-        </HStack>
+        </TileLayout>
         <Section
           title="Accounts"
           action={{ label: 'Add account', onPress: () => navigate('AccountEdit', {}) }}

@@ -20,8 +20,10 @@ const FLOW_APPEARANCES = {
   spending: { title: 'Spending', icon: ArrowUpRight, color: 'red' },
 } as const;
 
+type Props = CurrencyAmount & { flow: CashFlow; isFullWidth: boolean };
+
 /** This month's income or spending. It opens the transactions that it sums. */
-export function CashFlowTile({ flow, amountMinor, currency }: CurrencyAmount & { flow: CashFlow }) {
+export function CashFlowTile({ flow, amountMinor, currency, isFullWidth }: Props) {
   const navigation = useNavigation();
   const range = getMonthRange(useToday());
   const amountText = useFormatters().formatAmount(amountMinor, currency);
@@ -32,7 +34,7 @@ export function CashFlowTile({ flow, amountMinor, currency }: CurrencyAmount & {
       onPress={() =>
         navigation.navigate('TransactionList', { title, filter: { flow, currency, range } })
       }
-      style={styles.tile}
+      style={[styles.tile, !isFullWidth && styles.column]}
     >
       <HStack justify="space-between">
         <Text variant="caption" color="textSecondary">
@@ -45,4 +47,7 @@ export function CashFlowTile({ flow, amountMinor, currency }: CurrencyAmount & {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 0, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  tile: { gap: 0, paddingVertical: SPACING.md },
+  column: { flex: 1 },
+});

@@ -31,7 +31,7 @@ export function NetWorthCard({ overview }: { overview: AccountOverview }) {
             <Badge
               icon={savedMinor > 0 ? TrendingUp : TrendingDown}
               color={savedMinor > 0 ? 'green' : 'amber'}
-              label={`${formatAmount(savedMinor, netWorth.currency)} this month`}
+              label={`${formatAmount(savedMinor, netWorth.currency, { showsPlusSign: true })} this month`}
             />
           )}
         </HStack>

@@ -43,6 +43,14 @@ describe('AnalyticsScreen', () => {
     await expectElement('button', expected);
   });
 
+  it('names the month of the share saved above the monthly chart', async () => {
+    await renderAnalytics();
+
+    await pressElement('radio', 'Year');
+
+    expect(await screen.findByText('Mar: 80% saved')).toBeOnTheScreen();
+  });
+
   it('sums a custom range', async () => {
     await renderAnalytics();
 

@@ -24,12 +24,12 @@ function formatMonth({ range }: PeriodCashFlow): string {
   return formatDate(range.from, 'MMMM YYYY');
 }
 
-function SavedBadge({ percent }: { percent: number }) {
+function SavedBadge({ percent, monthText }: { percent: number; monthText: string }) {
   const text = formatPercent(Math.abs(percent), useFormatters().locale);
   return percent < 0 ? (
-    <Badge color="red" label={`${text} overspent`} />
+    <Badge color="red" label={`${monthText}: ${text} over`} />
   ) : (
-    <Badge color="green" label={`${text} saved`} />
+    <Badge color="green" label={`${monthText}: ${text} saved`} />
   );
 }
 
@@ -63,7 +63,14 @@ export function CashFlowCard({ analytics: { months, filter } }: { analytics: Ana
   return (
     <ChartCard
       title={TITLE}
-      badge={selected.savedPercent !== null && <SavedBadge percent={selected.savedPercent} />}
+      badge={
+        selected.savedPercent !== null && (
+          <SavedBadge
+            percent={selected.savedPercent}
+            monthText={formatDate(selected.range.from, 'MMM')}
+          />
+        )
+      }
       rows={CASH_FLOW_SERIES.map(({ flow, title, field, color }) => (
         <FigureRow
           key={flow}

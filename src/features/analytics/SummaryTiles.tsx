@@ -30,10 +30,10 @@ type Tile = {
 };
 
 function describeChange({ change, changeUnit, isIncreaseFavorable }: Tile) {
-  const magnitude = Math.round(Math.abs(change ?? 0));
-  if (change === null || magnitude === 0) {
-    const badge = { color: 'textSecondary', label: change === null ? 'No data' : 'Same' } as const;
-    return { badge, text: change === null ? 'nothing to compare with' : 'unchanged' };
+  if (change === null) return { badge: null, text: 'nothing to compare with' };
+  const magnitude = Math.round(Math.abs(change));
+  if (magnitude === 0) {
+    return { badge: { color: 'textSecondary', label: 'Same' } as const, text: 'unchanged' };
   }
   const isIncrease = change > 0;
   const label = `${magnitude > MAX_DISPLAYED_CHANGE ? `>${MAX_DISPLAYED_CHANGE}` : magnitude}${changeUnit}`;
@@ -59,9 +59,11 @@ function SummaryTile({ tile, isFullWidth }: { tile: Tile; isFullWidth: boolean }
         </Text>
         <FittedText variant="heading">{tile.figure}</FittedText>
       </VStack>
-      <HStack>
-        <Badge {...badge} />
-      </HStack>
+      {badge && (
+        <HStack>
+          <Badge {...badge} />
+        </HStack>
+      )}
     </Card>
   );
 }

@@ -34,7 +34,11 @@ export function BudgetPeriodSection({ period }: { period: BudgetPeriod }) {
         {({ summaries, progressList }) => (
           <>
             {summaries.map((summary) => (
-              <BudgetSummaryCard key={summary.currency} summary={summary} />
+              <BudgetSummaryCard
+                key={summary.currency}
+                summary={summary}
+                hasEnded={windowOffset < 0}
+              />
             ))}
             {progressList.map((progress) => (
               <BudgetCard

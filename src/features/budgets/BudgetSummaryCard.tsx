@@ -9,10 +9,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { BudgetSummary } from './useBudgetPeriod';
 
-export function BudgetSummaryCard({ summary }: { summary: BudgetSummary }) {
+type Props = { summary: BudgetSummary; hasEnded: boolean };
+
+export function BudgetSummaryCard({ summary, hasEnded }: Props) {
   const { formatAmount } = useFormatters();
   const { currency, amountMinor, spentMinor, allowanceMinor, remainingDayCount } = summary;
   const state = getBudgetState(summary);
+  const remainingLabel = hasEnded ? 'Under budget' : 'Left to spend';
   const duration =
     remainingDayCount === null ? '' : ` for ${formatCount(remainingDayCount, 'day')}`;
   const caption =
@@ -35,7 +38,7 @@ export function BudgetSummaryCard({ summary }: { summary: BudgetSummary }) {
         </ProgressRing>
         <VStack isFlexible>
           <Text variant="caption" color="textSecondary">
-            {state === 'red' ? 'Over budget' : 'Left to spend'}
+            {state === 'red' ? 'Over budget' : remainingLabel}
           </Text>
           <FittedText variant="title">
             {formatAmount(Math.abs(amountMinor - spentMinor), currency)}

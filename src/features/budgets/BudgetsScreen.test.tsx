@@ -31,6 +31,14 @@ describe('BudgetsScreen', () => {
     expect(await screen.findByText('Counts EUR only, so US$7.00 is left out')).toBeOnTheScreen();
   });
 
+  it('describes what is left of an ended period as under budget', async () => {
+    await renderBudgets(({ seedBudget }) => seedBudget('Food', 100, { startDate: '2027-02-01' }));
+
+    await pressButtons('Previous month');
+
+    expect(await screen.findByText('Under budget')).toBeOnTheScreen();
+  });
+
   it('lists a budget that starts later', async () => {
     await renderBudgets(({ seedBudget }) =>
       seedBudget('Food', 100, { period: 'yearly', startDate: '2027-04-06' }),
@@ -77,6 +85,15 @@ describe('BudgetEditScreen', () => {
     await pressButtons('Save budget');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('reports a missing amount and a missing category together', async () => {
+    await renderBudgets();
+
+    await pressButtons('Add budget', 'Save budget');
+
+    expect(await screen.findByText('Enter an amount')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a category')).toBeOnTheScreen();
   });
 
   it('asks for a category', async () => {

@@ -28,19 +28,19 @@ export function useBudgetForm(budget: Budget | null, initialValues: Partial<Budg
   } = budget ?? initialValues;
   const amountText = amountMinor ? formatAmountInput(amountMinor, currency, locale) : '';
 
+  function parseValues(values: BudgetValues, context: z.RefinementCtx) {
+    // An invalid amount skips budgetFieldsSchema, so the category is checked here to report both.
+    const { error } = budgetFieldsSchema.pick({ categoryId: true }).safeParse(values);
+    for (const issue of error?.issues ?? []) context.addIssue({ ...issue });
+    const input = { text: values.amountText, currency: values.currency, locale };
+    return {
+      ...values,
+      amountMinor: parseAmountField(context, { ...input, field: 'amountMinor' }),
+    };
+  }
+
   return useEditorForm<BudgetValues, BudgetFields>({
-    schema: z.preprocess(
-      (values: BudgetValues, context) => ({
-        ...values,
-        amountMinor: parseAmountField(context, {
-          text: values.amountText,
-          currency: values.currency,
-          locale,
-          field: 'amountMinor',
-        }),
-      }),
-      budgetFieldsSchema,
-    ),
+    schema: z.preprocess(parseValues, budgetFieldsSchema),
     defaultValues: { ...budget, categoryId, amountText, currency, period, startDate },
     onSubmit: (fields) =>
       execute(

@@ -44,7 +44,7 @@ export function CategoriesScreen() {
         icon={ListTree}
         color="orange"
         title={`No ${kind} categories yet`}
-        hint="Make your own, or start from a ready-made set."
+        hint="Make your own, or start from the default set."
         action={{ label: 'Add category', onPress: addCategory }}
       >
         <TextButton

@@ -40,7 +40,7 @@ export function CategoryTreeFooter({
       <RowGroup>
         <Row
           title={UNCATEGORIZED_LABEL}
-          subtitle={isCompact ? formatAmounts(amounts).join(' · ') : 'Sort in bulk'}
+          subtitle={isCompact ? formatAmounts(amounts).join(' · ') : 'Categorise in bulk'}
           leading={<IconTile {...getCategoryIcon(null)} />}
           trailing={!isCompact && <CategoryAmount amounts={amounts} />}
           hasChevron

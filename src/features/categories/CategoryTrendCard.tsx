@@ -61,7 +61,7 @@ export function CategoryTrendCard({
             {parentPath && ` · in ${parentPath}`}
           </Text>
           <FittedText variant="display">{totalText}</FittedText>
-          <Text variant="caption" color="textSecondary" isTabular>
+          <Text variant="caption" color="textSecondary">
             {otherTexts.length > 0
               ? `and ${otherTexts.join(' · ')}`
               : `Six-month average ${formatAmount(averageMinor, currency)}`}

@@ -1,32 +1,26 @@
-import { buildCategoryTree, listCategories } from '@/domain/finance/categoryTree';
+import { getCategoryTree } from '@/database/repositories/categoryRepository';
+import { listCategories } from '@/domain/finance/categoryTree';
+import { createTestLedger } from '@dev/testing/testLedger';
 
 import { suggestReplacements } from './suggestReplacements';
 
-const PARENT_IDS = { home: null, travel: null, food: null, cafe: 'food', shop: 'food', pets: null };
-const categories = listCategories(
-  buildCategoryTree(
-    Object.entries(PARENT_IDS).map(([id, parentId], sortOrder) => ({
-      id,
-      name: id,
-      kind: 'expense',
-      parentId,
-      sortOrder,
-      deletedAt: null,
-    })),
-  ),
-);
+const PATHS = ['Home', 'Travel', 'Food', 'Food/Cafe', 'Food/Shop', 'Pets'];
 
 describe('suggestReplacements', () => {
   it.each([
-    ['cafe', undefined, ['food', 'shop']],
-    ['home', undefined, ['travel', 'food']],
-    ['cafe', 'pets', ['food', 'pets']],
-  ])('for %s with %s selected returns %j', (sourceId, selectedId, expectedIds) => {
-    const sources = categories.filter(({ id }) => id === sourceId);
-    const candidates = categories.filter(({ id }) => id !== sourceId);
+    ['Cafe', undefined, ['Food', 'Shop']],
+    ['Home', undefined, ['Travel', 'Food']],
+    ['Cafe', 'Pets', ['Food', 'Pets']],
+  ])('for %s with %s selected returns %j', async (sourceName, selectedName, expectedNames) => {
+    const { db } = await createTestLedger({ expense: PATHS });
+    const categories = listCategories(await getCategoryTree(db));
 
-    const suggestions = suggestReplacements(candidates, sources, selectedId);
+    const suggestions = suggestReplacements(
+      categories.filter(({ name }) => name !== sourceName),
+      categories.filter(({ name }) => name === sourceName),
+      categories.find(({ name }) => name === selectedName)?.id,
+    );
 
-    expect(suggestions.map(({ id }) => id)).toEqual(expectedIds);
+    expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
   });
 });

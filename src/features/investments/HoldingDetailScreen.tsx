@@ -34,8 +34,8 @@ function HoldingSummary({ holding }: { holding: ValuedHolding }) {
           trailing={<RowAmount text={formatQuantity(holding.quantity, locale)} />}
         />
         <Row
-          title="Price"
-          subtitle={`Updated ${formatPriceAge(holding.priceUpdatedAt)}`}
+          title="Price per unit"
+          subtitle={`Priced ${formatPriceAge(holding.priceUpdatedAt)}`}
           trailing={<RowAmount text={formatAmount(holding.currentPriceMinor, holding.currency)} />}
         />
         <Row

@@ -49,19 +49,19 @@ export function HoldingRow({ holding, color }: { holding: ValuedHolding; color: 
             </Text>
             <RowAmount text={texts.value} />
           </HStack>
-          <HStack justify="space-between" isWrapping style={styles.line}>
+          <HStack isWrapping style={styles.line}>
             <Text variant="caption" color="textSecondary">
               {texts.units}
             </Text>
-            <Text variant="caption" color={getGainColor(holding)}>
+            <Text variant="caption" color={getGainColor(holding)} style={styles.lineEnd}>
               {texts.gain}
             </Text>
           </HStack>
-          <HStack justify="space-between" isWrapping style={styles.line}>
+          <HStack isWrapping style={styles.line}>
             <Text variant="footnote" color="textSecondary">
               {texts.priceAge}
             </Text>
-            <Text variant="footnote" color="textSecondary">
+            <Text variant="footnote" color="textSecondary" style={styles.lineEnd}>
               {texts.cost}
             </Text>
           </HStack>
@@ -80,5 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   symbol: { flex: 1 },
+  // Stays right-aligned when it wraps to a line of its own.
+  lineEnd: { marginLeft: 'auto' },
   line: { columnGap: SPACING.sm, paddingTop: SPACING.xxs },
 });

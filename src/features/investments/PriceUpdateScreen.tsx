@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { AmountField } from '@/components/finance/AmountField';
@@ -62,7 +63,7 @@ function PriceForm({ holdings }: { holdings: readonly ValuedHolding[] }) {
             Priced {formatPriceAge(priceUpdatedAt)}
           </Text>
         </VStack>
-        <VStack isFlexible>
+        <VStack style={styles.field}>
           <AmountField
             label={`New price of ${symbol}`}
             isLabelHidden
@@ -98,3 +99,5 @@ export function PriceUpdateScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ field: { width: '55%' } });

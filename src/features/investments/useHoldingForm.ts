@@ -4,7 +4,7 @@ import { useEditorForm } from '@/components/forms/useEditorForm';
 import type { WriteTransaction } from '@/database/types';
 import type { Account } from '@/domain/finance/account';
 import { holdingFieldsSchema, type Holding, type HoldingInput } from '@/domain/finance/holding';
-import { formatQuantity, parseQuantity } from '@/domain/finance/quantity';
+import { formatQuantityInput, parseQuantity } from '@/domain/finance/quantity';
 import { formatAmountInput } from '@/domain/money/formatAmount';
 import { createAmountTextSchema } from '@/domain/money/parseAmountField';
 import { useExecuteCommand } from '@/hooks/useCommand';
@@ -87,7 +87,7 @@ export function useHoldingForm(holding: Holding | null, accounts: readonly Accou
     schema: z.custom<HoldingValues>().transform(parseValues),
     defaultValues: {
       symbol: holding?.symbol ?? '',
-      quantityText: formatQuantity(holding?.quantity ?? '', locale),
+      quantityText: formatQuantityInput(holding?.quantity ?? '', locale),
       costText: formatField('costBasisMinor'),
       priceText: formatField('currentPriceMinor'),
       accountId: holding?.accountId ?? null,
