@@ -28,6 +28,9 @@ export async function openDatabase({
   getNow,
   generateId,
 }: DatabaseOptions): Promise<Database> {
+  // A scan needs a quarter of the reads of the default 4 KiB. It applies only to a new file, and
+  // only before WAL mode is set.
+  await executor.execute('pragma page_size = 16384');
   await executor.execute('pragma journal_mode = wal');
   // With the default 2 MB cache and journals on disk, a large restore rewrites index pages
   // for every batch. The limit is in KiB, and memory is taken only as pages are used.

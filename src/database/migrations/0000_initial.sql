@@ -44,6 +44,11 @@ CREATE TABLE `automations` (
 	`active_from` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `account_totals` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`change_minor` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `device_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -290,7 +295,7 @@ CREATE TABLE `timer_sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `timer_sessions_started` ON `timer_sessions` (`deleted_at`,`started_at`);--> statement-breakpoint
-CREATE INDEX `timer_sessions_ended` ON `timer_sessions` (`deleted_at`,`ended_at`);--> statement-breakpoint
+CREATE INDEX `timer_sessions_ended` ON `timer_sessions` (`deleted_at`,`ended_at`,`started_at`);--> statement-breakpoint
 CREATE INDEX `timer_sessions_task` ON `timer_sessions` (`task_id`,`deleted_at`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`record_id` text PRIMARY KEY NOT NULL,
@@ -300,6 +305,7 @@ CREATE TABLE `outbox` (
 	`error` text
 );
 --> statement-breakpoint
+CREATE INDEX `outbox_error` ON `outbox` (`error`);--> statement-breakpoint
 CREATE TABLE `unreadable_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

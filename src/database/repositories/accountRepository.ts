@@ -8,15 +8,16 @@ import { calculateMarketValue } from '@/domain/finance/holding';
 import { getDeviceValue, type DeviceValue } from '../deviceValues';
 import { listRecords, RecordNotFoundError } from '../readRecords';
 import { isLive } from '../recordTables';
+import { accountTotals } from '../schema/deviceTables';
 import { accounts, holdings, transactions } from '../schema/financeTables';
 import type { DatabaseHandle } from '../types';
 
 const ACCOUNT_ORDER = [asc(accounts.createdAt), asc(accounts.name)];
 
 /** A correlated subquery over the live transactions whose `column` is the outer account. */
-function selectForAccount(db: DatabaseHandle, column: SQLiteColumn, value: SQL = sql`1`) {
+function selectForAccount(db: DatabaseHandle, column: SQLiteColumn) {
   return db
-    .select({ value })
+    .select({ value: sql`1` })
     .from(transactions)
     .where(and(eq(column, accounts.id), isLive(transactions)));
 }
@@ -62,22 +63,17 @@ export async function isAccountUsed(db: DatabaseHandle, id: string): Promise<boo
 }
 
 async function selectBalances(db: DatabaseHandle, condition?: SQL): Promise<AccountWithBalance[]> {
-  const { accountId, toAccountId, type, amountMinor } = transactions;
-  const signedSum = sql`sum(iif(${type} = 'income', ${amountMinor}, -${amountMinor}))`;
   const rows = await db
-    .select({
-      account: accounts,
-      changeMinor: sql<number>`coalesce(${selectForAccount(db, accountId, signedSum)}, 0)
-        + coalesce(${selectForAccount(db, toAccountId, sql`sum(${amountMinor})`)}, 0)`,
-    })
+    .select({ account: accounts, changeMinor: accountTotals.changeMinor })
     .from(accounts)
+    .leftJoin(accountTotals, eq(accountTotals.accountId, accounts.id))
     .where(and(condition, isListed(db)))
     .orderBy(...ACCOUNT_ORDER);
   const holdingsByAccountId = groupBy(await listRecords(db, 'holding'), (row) => row.accountId);
 
   return rows.map(({ account, changeMinor }) => {
     const accountHoldings = holdingsByAccountId.get(account.id) ?? [];
-    const balanceMinor = account.openingBalanceMinor + changeMinor;
+    const balanceMinor = account.openingBalanceMinor + (changeMinor ?? 0);
     return {
       ...toListedAccount(account),
       balanceMinor,

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gt, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, gte, isNull, sql } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
 import { RECORD_TYPES, type RecordType } from '@/domain/records/recordTypes';
@@ -23,8 +23,15 @@ export function listPendingEntries(db: DatabaseHandle, afterRowId: number, limit
     .limit(limit);
 }
 
+/** Lists rejected entries by reason, and the oldest first within a reason. */
 export function listRejectedEntries(db: DatabaseHandle, limit: number): Promise<OutboxEntry[]> {
-  return db.select().from(outbox).where(isNotNull(outbox.error)).orderBy(ROW_ID).limit(limit);
+  // Unlike `is not null`, a range condition makes SQLite search the index.
+  return db
+    .select()
+    .from(outbox)
+    .where(gte(outbox.error, ''))
+    .orderBy(outbox.error, ROW_ID)
+    .limit(limit);
 }
 
 export async function countEntries(db: DatabaseHandle) {

@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '@/domain/records/recordTypes';
 
@@ -19,3 +19,9 @@ export const searchEntries = sqliteTable(
   },
   (table) => [index('search_entries_order').on(table.recordType, table.sortKey, table.text)],
 );
+
+/** The net effect of each account's live transactions. The write path keeps it exact. */
+export const accountTotals = sqliteTable('account_totals', {
+  accountId: text().primaryKey(),
+  changeMinor: integer().notNull(),
+});

@@ -43,7 +43,7 @@ export const transactions = sqliteTable(
     automationRunId: text(),
     note: text().notNull(),
   },
-  // The trailing columns make the indexes covering: balances and totals never read the table.
+  // The trailing columns make the indexes covering: totals never read the table.
   ({ deletedAt, occurredAt, type, amountMinor, accountId, toAccountId, categoryId, holdingId }) => [
     index('transactions_occurred').on(
       deletedAt,

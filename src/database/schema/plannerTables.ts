@@ -124,7 +124,7 @@ export const timerSessions = sqliteTable(
   },
   (table) => [
     index('timer_sessions_started').on(table.deletedAt, table.startedAt),
-    index('timer_sessions_ended').on(table.deletedAt, table.endedAt),
+    index('timer_sessions_ended').on(table.deletedAt, table.endedAt, table.startedAt),
     index('timer_sessions_task').on(table.taskId, table.deletedAt),
   ],
 );

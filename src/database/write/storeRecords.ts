@@ -6,6 +6,7 @@ import { RECORD_TABLES, type RecordTable } from '../recordTables';
 import { outbox } from '../schema/syncTables';
 import { updateSearchIndex } from '../searchIndex';
 import type { WriteTransaction } from '../types';
+import { addToAccountTotals, subtractFromAccountTotals } from './accountTotals';
 import { upsertRows } from './upsertRows';
 
 export type RecordVersions<Type extends RecordType> = {
@@ -20,7 +21,10 @@ export async function storeRecords<Type extends RecordType>(
   records: readonly RecordOf<Type>[],
 ): Promise<void> {
   if (records.length === 0) return;
+  const transactionIds = type === 'transaction' ? records.map(({ id }) => id) : [];
+  await subtractFromAccountTotals(tx, transactionIds);
   await upsertRows<RecordTable>(tx, RECORD_TABLES[type], records as unknown as AnyRecord[]);
+  await addToAccountTotals(tx, transactionIds);
   await updateSearchIndex(tx, type, records);
   tx.changedTopics.add(type);
 }

@@ -11,11 +11,11 @@ type SyncPhase =
   SyncBlocker | SyncFailure['reason'] | 'syncing' | 'pending' | 'rejected' | 'synced';
 
 export async function readStoredSyncStatus(db: DatabaseHandle) {
-  return {
-    state: await getSyncState(db),
-    ...(await countEntries(db)),
-    conflictCount: await countConflicts(db),
-  };
+  const state = await getSyncState(db);
+  // Without an account the outbox has an entry for every record, and no screen shows the counts.
+  const entryCounts =
+    state.lastUser === null ? { pendingCount: 0, rejectedCount: 0 } : await countEntries(db);
+  return { state, ...entryCounts, conflictCount: await countConflicts(db) };
 }
 
 type StatusSources = Awaited<ReturnType<typeof readStoredSyncStatus>> & {
