@@ -13,6 +13,14 @@ const MONTHLY = { type: 'schedule', frequency: 'monthly', time: '09:00' };
 const DAILY = { ...MONTHLY, frequency: 'daily' };
 const NOTIFY = { type: 'send_notification', title: 'Stretch' };
 
+async function countIdleCatchUpRows(createdAt) {
+  const context = await createAutomationContext({ now: createdAt, trigger: DAILY });
+  await context.runCatchUpAt('2027-03-17T10:20');
+  const execute = jest.spyOn(context.adapters.sqlExecutor, 'execute');
+  await context.runCatchUpAt('2027-03-17T10:21');
+  return (await Promise.all(execute.mock.results.map(({ value }) => value))).flat().length;
+}
+
 describe('runCatchUp', () => {
   it('runs each missed occurrence once, dated when it was due', async () => {
     const trigger = { ...MONTHLY, frequency: 'weekly', weekdays: [2] };
@@ -27,6 +35,12 @@ describe('runCatchUp', () => {
       '2027-03-16T09:00',
       '2027-03-23T09:00',
     ]);
+  });
+
+  it('reads no more rows for a longer run log when nothing is due', async () => {
+    const shortLogRowCount = await countIdleCatchUpRows('2027-03-07T12:00');
+
+    expect(await countIdleCatchUpRows('2027-02-07T12:00')).toBe(shortLogRowCount);
   });
 
   it('clamps day 31 in shorter months', async () => {
