@@ -19,7 +19,13 @@ const FOREIGN_FILE_MESSAGE =
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const bodySchema = z.object({ exportedAt: instantSchema, records: z.array(z.unknown()) });
-const entrySchema = z.object({ type: z.string(), record: z.record(z.string(), z.unknown()) });
+const entrySchema = z.object({
+  type: z.string(),
+  // deserializeRecord validates the fields. `z.record` would copy every one of them first.
+  record: z.custom<Record<string, unknown>>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  ),
+});
 
 export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_BACKUP_BYTES) return;

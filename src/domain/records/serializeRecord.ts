@@ -30,13 +30,16 @@ export function deserializeRecord<Type extends RecordType>(
   type: Type,
   serialized: Record<string, unknown>,
 ): RecordOf<Type> {
-  const knownFields = {
-    ...parseInput(envelopeSchema, serialized),
-    ...(parseInput(RECORD_FIELD_SCHEMAS[type], serialized) as object),
-  };
-  const unknownEntries = Object.entries(serialized).filter(([key]) => !(key in knownFields));
+  // A restore calls this for every record, so it extends the parsed object instead of copying it.
+  const knownFields = Object.assign(
+    parseInput(envelopeSchema, serialized),
+    parseInput(RECORD_FIELD_SCHEMAS[type], serialized) as object,
+  );
+  const unknownEntries = Object.keys(serialized)
+    .filter((key) => !(key in knownFields))
+    .map((key) => [key, serialized[key]]);
   const unknownFields = unknownEntries.length > 0 ? Object.fromEntries(unknownEntries) : null;
-  return { ...knownFields, unknownFields } as RecordOf<Type>;
+  return Object.assign(knownFields, { unknownFields }) as RecordOf<Type>;
 }
 
 export type TypedRecord = { type: RecordType; record: AnyRecord };

@@ -174,6 +174,17 @@ describe('readBackupFile', () => {
     await expect(readText(text)).rejects.toThrow(expectedMessage);
   });
 
+  it.each([[undefined], [null], [[]], ['text']])(
+    'rejects an item whose record is %j',
+    async (record) => {
+      const backup = { ...JSON.parse(VERSION_1_TEXT), records: [{ type: 'note', record }] };
+
+      await expect(readText(JSON.stringify(backup))).rejects.toThrow(
+        'item 1 is of an unknown kind',
+      );
+    },
+  );
+
   it('rejects an oversized file by its size', async () => {
     await expect(readText(VERSION_1_TEXT, 120_000_000)).rejects.toThrow('too large at 120 MB');
   });
