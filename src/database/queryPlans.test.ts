@@ -1,7 +1,8 @@
 import { createTestContext } from '@dev/testing/testContext';
 
 import { countEntries, listRejectedEntries } from './repositories/outboxRepository';
-import { findActiveTimer } from './repositories/timerRepository';
+import { listClosedTasks } from './repositories/taskRepository';
+import { findActiveTimer, sumLoggedSec } from './repositories/timerRepository';
 
 /** Returns the steps of the plan of the first statement that `read` executes. */
 async function getQueryPlan(read): Promise<string> {
@@ -16,6 +17,22 @@ async function getQueryPlan(read): Promise<string> {
 describe('query plans', () => {
   it('finds the active timer without reading ended sessions', async () => {
     expect(await getQueryPlan(findActiveTimer)).toContain('(deleted_at=? AND ended_at=?)');
+  });
+
+  it('sums the time of a project without reading sessions that have no task', async () => {
+    const plan = await getQueryPlan((db) => sumLoggedSec(db, { projectId: 'project' }));
+
+    expect(plan).toContain('timer_sessions_task (deleted_at=? AND task_id>?)');
+  });
+
+  it('lists the closed tasks of a project without reading other tasks', async () => {
+    const filter = { type: 'project', projectId: 'project' } as const;
+
+    const plan = await getQueryPlan((db) =>
+      listClosedTasks(db, { filter, now: '2027-03-17T10:20', limit: 10 }),
+    );
+
+    expect(plan).toContain('tasks_project_completed');
   });
 
   it('counts outbox entries without reading the table', async () => {

@@ -275,6 +275,7 @@ CREATE INDEX `tasks_due` ON `tasks` (`deleted_at`,`due_at`);--> statement-breakp
 CREATE INDEX `tasks_status_due` ON `tasks` (`deleted_at`,`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `tasks_completed` ON `tasks` (`deleted_at`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `tasks_project` ON `tasks` (`project_id`,`deleted_at`,`status`,`due_at`);--> statement-breakpoint
+CREATE INDEX `tasks_project_completed` ON `tasks` (`project_id`,`deleted_at`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `tasks_series` ON `tasks` (`deleted_at`,`status`,`repeat_rule`) WHERE repeat_rule is not null;--> statement-breakpoint
 CREATE INDEX `tasks_detached` ON `tasks` (`series_id`,`original_date`) WHERE original_date is not null;--> statement-breakpoint
 CREATE INDEX `tasks_snoozed` ON `tasks` (`deleted_at`,`snoozed_until`) WHERE snoozed_until is not null;--> statement-breakpoint
@@ -296,7 +297,7 @@ CREATE TABLE `timer_sessions` (
 --> statement-breakpoint
 CREATE INDEX `timer_sessions_started` ON `timer_sessions` (`deleted_at`,`started_at`);--> statement-breakpoint
 CREATE INDEX `timer_sessions_ended` ON `timer_sessions` (`deleted_at`,`ended_at`,`started_at`);--> statement-breakpoint
-CREATE INDEX `timer_sessions_task` ON `timer_sessions` (`task_id`,`deleted_at`);--> statement-breakpoint
+CREATE INDEX `timer_sessions_task` ON `timer_sessions` (`deleted_at`,`task_id`,`started_at`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`record_type` text NOT NULL,

@@ -39,6 +39,7 @@ export const tasks = sqliteTable(
     index('tasks_status_due').on(table.deletedAt, table.status, table.dueAt),
     index('tasks_completed').on(table.deletedAt, table.completedAt),
     index('tasks_project').on(table.projectId, table.deletedAt, table.status, table.dueAt),
+    index('tasks_project_completed').on(table.projectId, table.deletedAt, table.completedAt),
     index('tasks_series').on(table.deletedAt, table.status, table.repeatRule).where(IS_SERIES),
     index('tasks_detached').on(table.seriesId, table.originalDate).where(IS_DETACHED),
     index('tasks_snoozed').on(table.deletedAt, table.snoozedUntil).where(IS_SNOOZED),
@@ -125,7 +126,7 @@ export const timerSessions = sqliteTable(
   (table) => [
     index('timer_sessions_started').on(table.deletedAt, table.startedAt),
     index('timer_sessions_ended').on(table.deletedAt, table.endedAt, table.startedAt),
-    index('timer_sessions_task').on(table.taskId, table.deletedAt),
+    index('timer_sessions_task').on(table.deletedAt, table.taskId, table.startedAt),
   ],
 );
 
