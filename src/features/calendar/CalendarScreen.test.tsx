@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { getSettings } from '@/database/repositories/settingsRepository';
 import { listIndexes } from '@/domain/collections';
@@ -117,6 +118,19 @@ describe('CalendarScreen views', () => {
     await pressButton(/more, 11:30 – 12:30/);
 
     expect(await screen.findAllByRole('checkbox')).toHaveLength(6);
+  });
+
+  it.each([
+    [1, 2],
+    [1.3, 1],
+  ])('at fontScale %d, gives a one-hour block %d title lines', async (fontScale, lineCount) => {
+    const window = { ...Dimensions.get('window'), fontScale };
+    const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+
+    await renderCalendar('Day', REVIEW);
+
+    expect(await screen.findByText('Review')).toHaveProp('numberOfLines', lineCount);
+    getDimensions.mockRestore();
   });
 
   it('expands the all-day row', async () => {

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { CalendarItem } from '@/domain/calendar/calendarItem';
@@ -16,10 +16,16 @@ const MAX_TITLE_LINE_COUNT = 3;
 
 type Props = { item: CalendarItem; height: number; width: number };
 
+function useGridFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, GRID_FONT_SCALE);
+}
+
 /** Wraps the title itself, because native text breaks inside a word in so narrow a column. */
 export function CompactBlockText({ item, height, width }: Props) {
-  const lines = wrapWords(formatItemLabel(item, useFormatters()), width / CHARACTER_WIDTH);
-  const lineCount = Math.max(1, Math.floor(height / TYPOGRAPHY.micro.lineHeight));
+  const fontScale = useGridFontScale();
+  const maxLineLength = width / fontScale / CHARACTER_WIDTH;
+  const lines = wrapWords(formatItemLabel(item, useFormatters()), maxLineLength);
+  const lineCount = Math.max(1, Math.floor(height / fontScale / TYPOGRAPHY.micro.lineHeight));
   return lines.slice(0, lineCount).map((line, lineIndex) => (
     <Text
       key={lineIndex}
@@ -37,9 +43,10 @@ export function CompactBlockText({ item, height, width }: Props) {
 
 export function BlockText({ item, height, width }: Props) {
   const formatters = useFormatters();
+  const fontScale = useGridFontScale();
   const projectName = item.type === 'task' && width >= MIN_WIDTH_FOR_PROJECT && item.projectName;
   const titleLineCount = Math.floor(
-    (height - TYPOGRAPHY.footnote.lineHeight) / TYPOGRAPHY.label.lineHeight,
+    (height / fontScale - TYPOGRAPHY.footnote.lineHeight) / TYPOGRAPHY.label.lineHeight,
   );
   return (
     <>
