@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import type { AccountWithBalance } from '@/domain/finance/account';
 import { useAccountBalances } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShowSheet } from '@/stores/sheetStore';
@@ -34,6 +35,12 @@ function AccountSheet({
   const query = useAccountBalances();
   const isFilter = allLabel !== undefined;
 
+  function describeAccount({ archived, balanceMinor, currency, holdingCount }: AccountWithBalance) {
+    if (archived) return 'Archived';
+    const balanceText = formatAmount(balanceMinor, currency);
+    return holdingCount > 0 ? `${balanceText} in cash` : balanceText;
+  }
+
   function addAccount() {
     onClose();
     navigation.navigate('AccountEdit', {});
@@ -55,14 +62,14 @@ function AccountSheet({
             )}
             {accounts
               .filter(({ id, archived }) => id !== excludedId && (isFilter || !archived))
-              .map(({ id, name, type, balanceMinor, currency, archived }) => (
+              .map((account) => (
                 <OptionRow
-                  key={id}
-                  label={name}
-                  description={archived ? 'Archived' : formatAmount(balanceMinor, currency)}
-                  {...ACCOUNT_ICONS[type]}
-                  isSelected={id === selectedId}
-                  onPress={() => onClose(id)}
+                  key={account.id}
+                  label={account.name}
+                  description={describeAccount(account)}
+                  {...ACCOUNT_ICONS[account.type]}
+                  isSelected={account.id === selectedId}
+                  onPress={() => onClose(account.id)}
                 />
               ))}
             {!isFilter && (

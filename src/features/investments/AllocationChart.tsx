@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getChartColor } from '@/components/finance/getChartColor';
 import { LegendSwatch } from '@/components/finance/LegendSwatch';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +26,10 @@ export function AllocationChart({ portfolio }: { portfolio: Portfolio }) {
         {segments.map(({ id, percent, color }) => (
           <View
             key={id}
-            style={[styles.segment, { flexGrow: percent, backgroundColor: colors[color] }]}
+            style={[
+              styles.segment,
+              { flexGrow: percent, backgroundColor: colors[getChartColor(color)] },
+            ]}
           />
         ))}
       </HStack>

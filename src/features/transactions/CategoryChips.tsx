@@ -1,16 +1,16 @@
 import ListTree from 'lucide-react-native/icons/list-tree';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getCategoryIcon } from '@/components/finance/categoryIcons';
 import { useCategoryPicker } from '@/components/finance/useCategoryPicker';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { HStack } from '@/components/ui/Stack';
 import { indexById } from '@/domain/collections';
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { findCategory, listCategories } from '@/domain/finance/categoryTree';
 import { useCategoryUsage } from '@/hooks/useCategoryUsage';
 
+import { ChipScroller } from './ChipScroller';
 import type { TransactionEditor } from './useTransactionForm';
 
 const SUGGESTION_COUNT = 6;
@@ -51,21 +51,19 @@ export function CategoryChips({
   return (
     <HStack gap="sm">
       {categories.length > 0 && (
-        <View key={leadingId} style={styles.suggestions}>
-          <ChipRow>
-            {categories.map((category) => (
-              <Chip
-                key={category.id}
-                role="radio"
-                label={category.name}
-                icon={getCategoryIcon(category).icon}
-                iconColor={category.color}
-                isSelected={category.id === selected?.id}
-                onPress={() => setValues({ categoryId: category.id })}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <ChipScroller key={leadingId}>
+          {categories.map((category) => (
+            <Chip
+              key={category.id}
+              role="radio"
+              label={category.name}
+              icon={getCategoryIcon(category).icon}
+              iconColor={category.color}
+              isSelected={category.id === selected?.id}
+              onPress={() => setValues({ categoryId: category.id })}
+            />
+          ))}
+        </ChipScroller>
       )}
       <Chip
         icon={ListTree}
@@ -76,5 +74,3 @@ export function CategoryChips({
     </HStack>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { flexShrink: 1 } });

@@ -97,6 +97,14 @@ describe('TransactionEditScreen', () => {
     expect(await screen.findByRole('button', { name: 'Account, Cash' })).toBeOnTheScreen();
   });
 
+  it('describes the balance of an account with holdings as cash', async () => {
+    await renderEditor(({ seedHolding }) => seedHolding('1', 100));
+
+    await pressButtons('Account, Bank');
+
+    expect(await screen.findByText('€0.00 in cash')).toBeOnTheScreen();
+  });
+
   it('creates a category in the picker', async () => {
     await renderEditor();
 

@@ -4,10 +4,9 @@ import { useAccountPicker } from '@/components/finance/useAccountPicker';
 import { useCategoryPicker } from '@/components/finance/useCategoryPicker';
 import { useDateRangePicker } from '@/components/finance/useDateRangePicker';
 import { useOptionPicker } from '@/components/sheets/useOptionPicker';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Toolbar } from '@/components/ui/Screen';
-import { VStack } from '@/components/ui/Stack';
 import { UNCATEGORIZED_LABEL } from '@/domain/finance/category';
 import { findCategory } from '@/domain/finance/categoryTree';
 import { formatDateRange } from '@/domain/finance/formatDateRange';
@@ -15,6 +14,8 @@ import { TRANSACTION_TYPE_LABELS, TRANSACTION_TYPE_OPTIONS } from '@/domain/fina
 import type { TransactionFilter } from '@/domain/finance/transactionFilter';
 import { useToday } from '@/hooks/useClock';
 import { useAccounts, useCategoryTree } from '@/hooks/useFinance';
+
+import { ChipScroller } from './ChipScroller';
 
 type Props = {
   filter: TransactionFilter;
@@ -70,35 +71,33 @@ export function TransactionFilterBar({ filter, onChange, onToggleSearch }: Props
 
   return (
     <Toolbar>
-      <VStack isFlexible>
-        <ChipRow>
-          {renderChip('range', {
-            name: 'Dates',
-            valueLabel: filter.range && formatDateRange(filter.range, today),
-            pickValue: async () => (await pickRange()) ?? filter.range,
-          })}
-          {renderChip('accountId', {
-            name: 'Account',
-            valueLabel: account?.name,
-            pickValue: pickAccountId,
-          })}
-          {renderChip('categoryId', {
-            name: 'Category',
-            valueLabel: category?.name ?? UNCATEGORIZED_LABEL,
-            pickValue: pickCategoryId,
-          })}
-          {renderChip('type', {
-            name: 'Type',
-            valueLabel: filter.type && TRANSACTION_TYPE_LABELS[filter.type],
-            pickValue: async () =>
-              (await pickOption({
-                title: 'Type',
-                options: TRANSACTION_TYPE_OPTIONS,
-                selectedValue: filter.type,
-              })) ?? filter.type,
-          })}
-        </ChipRow>
-      </VStack>
+      <ChipScroller>
+        {renderChip('range', {
+          name: 'Dates',
+          valueLabel: filter.range && formatDateRange(filter.range, today),
+          pickValue: async () => (await pickRange()) ?? filter.range,
+        })}
+        {renderChip('accountId', {
+          name: 'Account',
+          valueLabel: account?.name,
+          pickValue: pickAccountId,
+        })}
+        {renderChip('categoryId', {
+          name: 'Category',
+          valueLabel: category?.name ?? UNCATEGORIZED_LABEL,
+          pickValue: pickCategoryId,
+        })}
+        {renderChip('type', {
+          name: 'Type',
+          valueLabel: filter.type && TRANSACTION_TYPE_LABELS[filter.type],
+          pickValue: async () =>
+            (await pickOption({
+              title: 'Type',
+              options: TRANSACTION_TYPE_OPTIONS,
+              selectedValue: filter.type,
+            })) ?? filter.type,
+        })}
+      </ChipScroller>
       <IconButton icon={Search} size={20} label="Search transactions" onPress={onToggleSearch} />
     </Toolbar>
   );

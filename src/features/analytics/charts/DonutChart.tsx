@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 import { Slice, VictoryPie } from 'victory-native';
 
+import { getChartColor } from '@/components/finance/getChartColor';
 import { applyOpacity, SPACING, useTheme, type ColorName } from '@/theme';
 
 import { findSliceIndex } from './findSliceIndex';
@@ -33,8 +34,8 @@ export function DonutChart({ label, slices, selectedKey, onSelect, children }: P
   const values = slices.map(({ value }) => value);
   const sliceColors = slices.map(({ key, color }) =>
     selectedKey === undefined || key === selectedKey
-      ? colors[color]
-      : applyOpacity(colors[color], DIMMED_OPACITY),
+      ? colors[getChartColor(color)]
+      : applyOpacity(colors[getChartColor(color)], DIMMED_OPACITY),
   );
   const tap = Gesture.Tap()
     .runOnJS(true)
