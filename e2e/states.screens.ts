@@ -38,6 +38,14 @@ test('loading and error states', async ({ page }) => {
   await captureScreen(page, 'state-loading', { isLoading: true });
 });
 
+test('an error while a sheet is open', async ({ page }) => {
+  await openApp(page, { path: 'settings' });
+  await tapButton(page, 'Delete all local data');
+  await setStorageMode(page, 'failing');
+  await tapButton(page, 'Export a backup first');
+  await captureScreen(page, 'state-sheet-error');
+});
+
 test.describe('on a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
 

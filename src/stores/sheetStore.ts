@@ -13,6 +13,9 @@ export type ShowSheet = <Result = void>(
 
 type SheetState = {
   sheets: SheetEntry[];
+  /** Kept free for a snackbar until the last sheet closes, so that its expiry moves no row. */
+  reservedTopHeight: number;
+  reserveTopHeight(height: number): void;
   showSheet: ShowSheet;
   removeSheet(key: string): void;
   dismissSheets(): void;
@@ -20,6 +23,8 @@ type SheetState = {
 
 export const useSheetStore = defineStore<SheetState>((set, get) => ({
   sheets: [],
+  reservedTopHeight: 0,
+  reserveTopHeight: (reservedTopHeight) => set({ reservedTopHeight }),
   showSheet: (renderContent) =>
     new Promise((resolve) => {
       const key = nanoid();
@@ -42,9 +47,15 @@ export const useSheetStore = defineStore<SheetState>((set, get) => ({
       set(({ sheets }) => ({ sheets: [...sheets, entry] }));
     }),
   dismissSheets: () => get().sheets.forEach((sheet) => !sheet.isClosing && sheet.dismiss()),
-  removeSheet: (key) =>
-    set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
+  removeSheet(key) {
+    const sheets = get().sheets.filter((sheet) => sheet.key !== key);
+    set(sheets.length > 0 ? { sheets } : { sheets, reservedTopHeight: 0 });
+  },
 }));
+
+export function useIsSheetOpen(): boolean {
+  return useSheetStore(({ sheets }) => sheets.some((sheet) => !sheet.isClosing));
+}
 
 export function useShowSheet(): ShowSheet {
   return useSheetStore((state) => state.showSheet);

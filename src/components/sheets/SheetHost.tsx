@@ -49,6 +49,7 @@ function PresentedSheet({ entry, isTop }: { entry: SheetEntry; isTop: boolean })
   const { key, content, isClosing, dismiss } = entry;
   const sheetRef = useRef<BottomSheet>(null);
   const removeSheet = useSheetStore((state) => state.removeSheet);
+  const reservedTopHeight = useSheetStore((state) => state.reservedTopHeight);
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -66,8 +67,9 @@ function PresentedSheet({ entry, isTop }: { entry: SheetEntry; isTop: boolean })
     (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={dismiss} />,
     [dismiss],
   );
+  const topMargin = insets.top + Math.max(SPACING.xl, reservedTopHeight);
   const contentStyle = {
-    maxHeight: windowHeight - insets.top - keyboardHeight - HANDLE_HEIGHT - SPACING.xl,
+    maxHeight: windowHeight - topMargin - keyboardHeight - HANDLE_HEIGHT,
     paddingBottom: (keyboardHeight > 0 ? 0 : insets.bottom) + SPACING.md,
   };
 
@@ -84,6 +86,9 @@ function PresentedSheet({ entry, isTop }: { entry: SheetEntry; isTop: boolean })
         topInset={insets.top}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose
+        // Over-drag pads the sheet below the window, and focusing a field can scroll that into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         backdropComponent={renderBackdrop}

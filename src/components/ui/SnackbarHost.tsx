@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsSheetOpen, useSheetStore } from '@/stores/sheetStore';
 import { useSnackbarStore } from '@/stores/snackbarStore';
 import { createStyles, DURATION_MS, RADIUS, SIZES, SPACING } from '@/theme';
 
@@ -11,12 +12,16 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const SNACKBAR_DURATION_MS = 5000;
+const TOP_MARGIN = SPACING.sm;
 
+/** Shows the snackbar at the bottom of the screen, or at the top while a sheet is open. */
 export function SnackbarHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { snackbar, fabPosition, hideSnackbar } = useSnackbarStore((state) => state);
+  const isSheetOpen = useIsSheetOpen();
+  const reserveTopHeight = useSheetStore((state) => state.reserveTopHeight);
 
   useEffect(() => {
     if (snackbar === null) return undefined;
@@ -28,16 +33,22 @@ export function SnackbarHost() {
   if (snackbar === null) return null;
   const { message, action } = snackbar;
   // Without a "+", the offset clears the tab bar or a screen's footer.
-  const position =
+  const bottomPosition =
     fabPosition && keyboardHeight === 0
       ? { bottom: fabPosition.bottom, right: SPACING.lg + SIZES.fab + SPACING.md }
       : { bottom: Math.max(insets.bottom, keyboardHeight) + SIZES.tabBar + SPACING.lg };
 
+  function reserveHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    reserveTopHeight(layout.height + 2 * TOP_MARGIN);
+  }
+
   return (
     <Animated.View
+      key={isSheetOpen ? 'top' : 'bottom'}
       role="status"
       entering={FadeIn.duration(DURATION_MS.short)}
-      style={[styles.snackbar, position]}
+      onLayout={isSheetOpen ? reserveHeight : undefined}
+      style={[styles.snackbar, isSheetOpen ? { top: insets.top + TOP_MARGIN } : bottomPosition]}
     >
       <Text variant="tab" weight="regular" numberOfLines={3} style={styles.message}>
         {message}
