@@ -75,6 +75,20 @@ test('Cancel writes nothing', async ({ page }) => {
   await expectCashBalance(page, '€100.00');
 });
 
+test('a proposal stays open until its form saves', async ({ page }) => {
+  await sendMessages(page, LUNCH_REQUEST);
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Close');
+  await expect(getButton(page, 'Confirm')).toBeVisible();
+
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Save expense');
+
+  await expect(getProposalCards(page, 'New expense')).toContainText('Edited and saved');
+  await expect(getButton(page, 'Confirm')).toHaveCount(0);
+  await expectCashBalance(page, '€88.00');
+});
+
 test('a proposal expires after ten minutes', async ({ page }) => {
   await resumeAppAt(page, '2027-03-17T11:00:00+01:00');
   await sendMessages(page, LUNCH_REQUEST);

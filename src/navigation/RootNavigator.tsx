@@ -6,8 +6,9 @@ import { SyncPrompts } from '@/components/account/SyncPrompts';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { VStack } from '@/components/ui/Stack';
+import { ProposalEditScope } from '@/features/agent/proposals/ProposalEditScope';
 import { WelcomeScreen } from '@/features/welcome/WelcomeScreen';
-import { useSheetStore } from '@/stores/sheetStore';
+import { useIsSheetOpen, useSheetStore } from '@/stores/sheetStore';
 import { DURATION_MS, useTheme } from '@/theme';
 
 import { LINKING } from './linking';
@@ -26,7 +27,7 @@ const FORM_OPTIONS = {
 
 export function RootNavigator({ hasCompletedWelcome }: { hasCompletedWelcome: boolean }) {
   const { colors, colorScheme } = useTheme();
-  const isSheetOpen = useSheetStore(({ sheets }) => sheets.some((sheet) => !sheet.isClosing));
+  const isSheetOpen = useIsSheetOpen();
   const dismissSheets = useSheetStore((state) => state.dismissSheets);
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -56,7 +57,12 @@ export function RootNavigator({ hasCompletedWelcome }: { hasCompletedWelcome: bo
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
           )}
           {/* The key closes every open screen when the first screen changes. */}
-          <Stack.Group navigationKey={String(hasCompletedWelcome)}>
+          <Stack.Group
+            navigationKey={String(hasCompletedWelcome)}
+            screenLayout={({ route, children }) => (
+              <ProposalEditScope params={route.params}>{children}</ProposalEditScope>
+            )}
+          >
             {STACK_SCREENS.map(([name, { component, isForm }]) => (
               <Stack.Screen
                 key={name}

@@ -30,8 +30,3 @@ export async function confirmProposal(
 export async function cancelProposal(tx: WriteTransaction, messageId: number): Promise<void> {
   await closeProposal(tx, messageId, 'cancelled');
 }
-
-/** Returns false when the proposal is no longer pending, and its form must then stay closed. */
-export function markProposalEdited(tx: WriteTransaction, messageId: number): Promise<boolean> {
-  return closeProposal(tx, messageId, 'edited');
-}

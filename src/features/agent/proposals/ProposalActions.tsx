@@ -7,7 +7,7 @@ import { HStack } from '@/components/ui/Stack';
 import { useExecuteCommand, useRunCommand } from '@/hooks/useCommand';
 import { useAdapters } from '@/hooks/useServices';
 import type { MessageWithProposal } from '@/services/agent/messages';
-import { cancelProposal, confirmProposal, markProposalEdited } from '@/services/agent/proposals';
+import { cancelProposal, confirmProposal } from '@/services/agent/proposals';
 import { reportError } from '@/services/logError';
 
 import type { ProposalContext } from './proposalDescription';
@@ -29,11 +29,7 @@ export function ProposalActions({ message, context, isDisabled }: Props) {
     );
   }
 
-  async function handleEdit() {
-    const outcome = await runCommand((tx) => markProposalEdited(tx, message.id));
-    if (outcome?.result) openForm(message.proposal, context);
-  }
-
+  const handleEdit = () => openForm(message, context);
   const handleCancel = () => runCommand((tx) => cancelProposal(tx, message.id));
   const buttonProps = { isCompact: true, isDisabled };
 

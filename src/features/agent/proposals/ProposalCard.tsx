@@ -16,7 +16,7 @@ const MAX_INLINE_VALUE_LENGTH = 60;
 const STATE_COLORS: Record<ProposalState, Record<'icon' | 'status' | 'text', ColorName>> = {
   pending: { icon: 'accent', status: 'textSecondary', text: 'text' },
   confirmed: { icon: 'green', status: 'green', text: 'text' },
-  edited: { icon: 'textSecondary', status: 'textSecondary', text: 'textSecondary' },
+  edited: { icon: 'green', status: 'green', text: 'textSecondary' },
   cancelled: { icon: 'textSecondary', status: 'textSecondary', text: 'textSecondary' },
   expired: { icon: 'textSecondary', status: 'amber', text: 'textSecondary' },
 };

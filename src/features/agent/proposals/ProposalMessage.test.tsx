@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { listRecords } from '@/database/readRecords';
 import { setAccountArchived } from '@/services/finance/accounts';
 import { createAgentContext } from '@dev/testing/agentContext';
-import { openTab, pressButton, renderApp } from '@dev/testing/renderApp';
+import { fillField, openTab, pressButton, renderApp } from '@dev/testing/renderApp';
 
 async function renderProposal(type) {
   const context = await createAgentContext();
@@ -83,9 +83,31 @@ describe('ProposalMessage', () => {
     await pressButton('Edit');
     await pressButton('Save expense');
 
-    await screen.findByText('Opened to edit');
+    await screen.findByText('Edited and saved');
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
     expect(await listRecords(db, 'transaction')).toMatchObject([{ amountMinor: 1200 }]);
+  });
+
+  it('still offers Confirm after the form is closed without saving', async () => {
+    const { db } = await renderProposal('create_transaction');
+
+    await pressButton('Edit');
+    await pressButton('Close');
+    await pressButton('Confirm');
+
+    await screen.findByText('Confirmed');
+    expect(await listRecords(db, 'transaction')).toHaveLength(1);
+  });
+
+  it('links to the record that the form saved', async () => {
+    await renderProposal('create_project');
+
+    await pressButton('Edit');
+    await fillField('Name', 'Allotment');
+    await pressButton('Save project');
+    await pressButton('View project');
+
+    expect(await screen.findByText('Allotment')).toBeOnTheScreen();
   });
 
   it('links to the record after Confirm', async () => {

@@ -15,7 +15,11 @@ import { useProposalContext } from './useProposalContext';
 import { useRemainingSec } from '../useRemainingSec';
 import { useOpenProposalRecord } from './useProposalNavigation';
 
-const STATUS_LABELS = { confirmed: 'Confirmed', cancelled: 'Cancelled', edited: 'Opened to edit' };
+const STATUS_LABELS = {
+  confirmed: 'Confirmed',
+  cancelled: 'Cancelled',
+  edited: 'Edited and saved',
+};
 
 /** The record types whose user-facing name differs from their identifier. */
 const RECORD_NAMES: Partial<Record<RecordType, string>> = {

@@ -2,44 +2,48 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Proposal } from '@/api/agentApi';
 import { resolveTaskSchedule } from '@/domain/agent/resolveTaskSchedule';
+import type { MessageWithProposal } from '@/services/agent/messages';
 
 import type { ProposalContext } from './proposalDescription';
+import type { ProposalEditParams } from './ProposalEditScope';
 
 /** Returns a function that opens a proposal's form, prefilled with its fields. */
 export function useOpenProposalForm() {
   const { navigate } = useNavigation();
-  return ({ type, fields }: Proposal, { task, today }: ProposalContext): void => {
+  return (message: MessageWithProposal, { task, today }: ProposalContext): void => {
+    const { type, fields } = message.proposal;
+    const editParams: ProposalEditParams = { proposalMessageId: message.id };
     switch (type) {
       case 'create_transaction':
-        return navigate('TransactionEdit', { initialValues: fields });
+        return navigate('TransactionEdit', { ...editParams, initialValues: fields });
       case 'create_account':
-        return navigate('AccountEdit', { initialValues: fields });
+        return navigate('AccountEdit', { ...editParams, initialValues: fields });
       case 'create_budget':
-        return navigate('BudgetEdit', { initialValues: fields });
+        return navigate('BudgetEdit', { ...editParams, initialValues: fields });
       case 'create_task':
-        return navigate('TaskEdit', { initialValues: fields });
+        return navigate('TaskEdit', { ...editParams, initialValues: fields });
       case 'complete_task':
-        return navigate('TaskEdit', fields);
+        return navigate('TaskEdit', { ...editParams, taskId: fields.taskId });
       case 'reschedule_task': {
         const initialValues = task ? resolveTaskSchedule(task, fields, today) : undefined;
-        return navigate('TaskEdit', { taskId: fields.taskId, initialValues });
+        return navigate('TaskEdit', { ...editParams, taskId: fields.taskId, initialValues });
       }
       case 'create_reminder':
-        return navigate('ReminderEdit', { initialValues: fields });
+        return navigate('ReminderEdit', { ...editParams, initialValues: fields });
       case 'create_note':
-        return navigate('NoteEdit', { initialValues: fields });
+        return navigate('NoteEdit', { ...editParams, initialValues: fields });
       case 'create_habit':
-        return navigate('HabitEdit', { initialValues: fields });
+        return navigate('HabitEdit', { ...editParams, initialValues: fields });
       case 'check_in_habit':
-        return navigate('HabitDetail', { habitId: fields.habitId });
+        return navigate('HabitDetail', { ...editParams, habitId: fields.habitId });
       case 'create_project':
-        return navigate('ProjectEdit', { initialValues: fields });
+        return navigate('ProjectEdit', { ...editParams, initialValues: fields });
       case 'create_automation':
-        return navigate('AutomationEdit', { initialValues: fields });
+        return navigate('AutomationEdit', { ...editParams, initialValues: fields });
       case 'append_diary_entry':
-        return navigate('Diary', { date: fields.date, appendedText: fields.text });
+        return navigate('Diary', { ...editParams, date: fields.date, appendedText: fields.text });
       case 'start_timer':
-        return navigate('Timers', { initialValues: fields });
+        return navigate('Timers', { ...editParams, initialValues: fields });
     }
   };
 }
