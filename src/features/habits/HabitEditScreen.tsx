@@ -52,10 +52,12 @@ function HabitForm({ habit, initialValues }: FormProps) {
     schema: habitFieldsSchema,
     defaultValues: habit ?? { ...draft, ...initialValues },
     onSubmit: (fields) =>
-      execute(async (tx) =>
-        habit
-          ? updateHabit(tx, habit.id, await resolveEditorChanges(tx, 'habit', habit, fields))
-          : createHabit(tx, fields),
+      execute(
+        async (tx) =>
+          habit
+            ? updateHabit(tx, habit.id, await resolveEditorChanges(tx, 'habit', habit, fields))
+            : createHabit(tx, fields),
+        { undoMessage: habit ? 'Habit saved' : 'Habit added' },
       ),
   });
   const { values, setValues, getError } = form;

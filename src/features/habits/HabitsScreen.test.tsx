@@ -38,6 +38,18 @@ describe('HabitsScreen', () => {
     expect(await screen.findByText('Mon, Wed and Fri · 08:00')).toBeOnTheScreen();
   });
 
+  it('undoes renaming a habit', async () => {
+    await renderHabit();
+    await openHabitEditor();
+    await fillField('Name', 'Write');
+    await pressButton('Save habit');
+    await screen.findByRole('heading', { name: 'Write' });
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('heading', { name: 'Read' })).toBeOnTheScreen();
+  });
+
   it('undoes the latest of two check-ins', async () => {
     await renderHabit({ targetPerDay: 3 });
     await pressButton('Check in Read');

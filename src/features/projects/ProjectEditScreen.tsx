@@ -42,14 +42,16 @@ function ProjectForm({ project, initialValues }: FormProps) {
       ...initialValues,
     },
     onSubmit: (fields) =>
-      execute(async (tx) =>
-        project
-          ? updateProject(
-              tx,
-              project.id,
-              await resolveEditorChanges(tx, 'project', project, fields),
-            )
-          : createProject(tx, fields),
+      execute(
+        async (tx) =>
+          project
+            ? updateProject(
+                tx,
+                project.id,
+                await resolveEditorChanges(tx, 'project', project, fields),
+              )
+            : createProject(tx, fields),
+        { undoMessage: project ? 'Project saved' : 'Project added' },
       ),
   });
   const { values, setValues, getError } = form;

@@ -26,6 +26,19 @@ describe('ProjectsScreen', () => {
     expect(await screen.findByText('0%')).toBeOnTheScreen();
   });
 
+  it('undoes adding a project', async () => {
+    await renderApp();
+    await openTab('Projects');
+    await pressButton('Add project');
+    await fillField('Name', 'Trip');
+    await pressButton('Save project');
+    await screen.findByText('0%');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
+  });
+
   it('lists a paused project under Paused only', async () => {
     await renderProjectDetail();
     await pressElement('radio', 'Paused');

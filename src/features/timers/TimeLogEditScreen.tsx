@@ -42,12 +42,15 @@ function TimeLogForm({ session }: { session: TimerSession | null }) {
     schema: timeLogSchema,
     defaultValues: toTimeLogValues(session, useAdapters().clock.getNow()),
     onSubmit: (values) =>
-      execute(async (tx) => {
-        const fields = fromTimeLogValues(values);
-        if (!session) return createTimeLog(tx, fields);
-        const changes = await resolveEditorChanges(tx, 'timer_session', session, fields);
-        return updateTimerSession(tx, session.id, changes);
-      }),
+      execute(
+        async (tx) => {
+          const fields = fromTimeLogValues(values);
+          if (!session) return createTimeLog(tx, fields);
+          const changes = await resolveEditorChanges(tx, 'timer_session', session, fields);
+          return updateTimerSession(tx, session.id, changes);
+        },
+        { undoMessage: session ? 'Time log saved' : 'Time log added' },
+      ),
   });
   const { date, time, loggedSec, taskId } = form.values;
   const task = useRecord('task', taskId).data;
