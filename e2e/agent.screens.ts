@@ -47,6 +47,11 @@ test('chat conversation', async ({ page }) => {
   await tapButton(page, 'Confirm');
   await getButton(page, 'View transaction').waitFor();
   await captureScreen(page, 'agent-confirmed');
+  await sendMessages(page, 'Create a project called Garden');
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Save project');
+  await getButton(page, 'View project').waitFor();
+  await captureScreen(page, 'agent-edited');
 });
 
 test('chat failures', async ({ page }) => {

@@ -70,6 +70,46 @@ test('reminders, notes, diary and search', async ({ page }) => {
   await captureScreen(page, 'search-no-results');
 });
 
+test('200-character titles', async ({ page }) => {
+  const title = 'Plan the summer party for the whole street '.repeat(5).slice(0, 200);
+  await openApp(page);
+  for (const [tabName, recordName, fieldName] of [
+    ['Tasks', 'task', 'Title'],
+    ['Projects', 'project', 'Name'],
+    ['Habits', 'habit', 'Name'],
+  ]) {
+    await openTab(page, tabName);
+    await tapButton(page, `Add ${recordName}`);
+    await getField(page, fieldName).fill(title);
+    await tapButton(page, `Save ${recordName}`);
+    await captureScreen(page, `${recordName}s-extreme`);
+    await tapButton(page, /^Plan the summer party/);
+    await captureScreen(page, `${recordName}-extreme`);
+    await tapButton(page, /^(Back|Close)$/);
+  }
+  await openTab(page, 'Today');
+  for (const type of ['Task', 'Note', 'Reminder']) {
+    await tapButton(page, 'Quick add');
+    await tapRadio(page, type);
+    await getField(page, type === 'Note' ? 'Note text' : 'Title').fill(title);
+    await tapButton(page, `Add ${type.toLowerCase()}`);
+  }
+  await captureScreen(page, 'today-extreme');
+  for (const name of ['Reminders', 'Notes']) {
+    await tapButton(page, name);
+    await captureScreen(page, `${name.toLowerCase()}-extreme`);
+    await tapButton(page, 'Back');
+  }
+  await tapButton(page, 'Timers');
+  await tapButton(page, 'Link a task');
+  await page
+    .getByRole('radio', { name: /^Plan the summer party/ })
+    .first()
+    .tap();
+  await tapButton(page, 'Start');
+  await captureScreen(page, 'timers-extreme');
+});
+
 test('empty productivity screens', async ({ page }) => {
   await openApp(page, { notifications: 'denied' });
   await captureScreen(page, 'today-empty');

@@ -4,12 +4,15 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sumBy } from '@/domain/collections';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { createStyles, SIZES, SPACING } from '@/theme';
 
 import type { TopTabDefinition } from './types';
 
 const MIN_SPREAD_TAB_COUNT = 4;
 const TAB_PADDING = 10;
+// Fits Productivity's five tabs in a width of 320.
+const COMPACT_TAB_PADDING = 6;
 
 type Props = {
   tabs: readonly TopTabDefinition[];
@@ -19,6 +22,7 @@ type Props = {
 
 export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
   const styles = useStyles();
+  const tabPadding = useIsCompactWindow() ? COMPACT_TAB_PADDING : TAB_PADDING;
   const scrollRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
   const [widthByName, setWidthByName] = useState<Record<string, number>>({});
@@ -48,6 +52,7 @@ export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[
           styles.content,
+          { paddingHorizontal: SPACING.lg - tabPadding },
           tabs.length >= MIN_SPREAD_TAB_COUNT ? styles.spread : styles.packed,
         ]}
       >
@@ -61,12 +66,14 @@ export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
               aria-selected={isSelected}
               onPress={() => onSelect(name)}
               onLayout={(event) => storeWidth(name, event)}
-              style={styles.tab}
+              style={[styles.tab, { paddingHorizontal: tabPadding }]}
             >
               <Text variant="tab" color={isSelected ? 'text' : 'textSecondary'}>
                 {label}
               </Text>
-              {isSelected && <View style={styles.underline} />}
+              {isSelected && (
+                <View style={[styles.underline, { left: tabPadding, right: tabPadding }]} />
+              )}
             </Touchable>
           );
         })}
@@ -77,14 +84,12 @@ export function TopTabBar({ tabs, selectedName, onSelect }: Props) {
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.border },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg - TAB_PADDING },
+  content: { flexGrow: 1 },
   spread: { justifyContent: 'space-between' },
   packed: { gap: SPACING.md },
-  tab: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: TAB_PADDING },
+  tab: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   underline: {
     position: 'absolute',
-    left: TAB_PADDING,
-    right: TAB_PADDING,
     bottom: 0,
     height: 2,
     borderRadius: 1,

@@ -25,10 +25,12 @@ export type Theme = {
 export function createTheme(colorScheme: ColorScheme, accent: AccentName): Theme {
   const palette = PALETTES[colorScheme];
   const colors = { ...SURFACE_COLORS[colorScheme], ...palette, accent: palette[accent] };
+  const shadowColor = applyOpacity(colors.backdrop, colorScheme === 'dark' ? 0.35 : 0.18);
   return {
     colorScheme,
     colors,
-    shadow: `0 6px 16px ${applyOpacity(colors.backdrop, colorScheme === 'dark' ? 0.35 : 0.18)}`,
+    // The second, tight shadow outlines a white element over a white card.
+    shadow: `0 6px 16px ${shadowColor}, 0 0 2px ${shadowColor}`,
     getTint: (colorName) => applyOpacity(colors[colorName], TINT_OPACITY[colorScheme]),
   };
 }

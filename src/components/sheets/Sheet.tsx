@@ -66,7 +66,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, paddingHorizontal: SPACING.lg },
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md },
+  // It spans the sheet's padding, so that it does not clip a full-bleed child.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingTop: SPACING.xs },
 });

@@ -53,7 +53,7 @@ function DateSheet({
 
   return (
     <Sheet title={title}>
-      <ChipRow>
+      <ChipRow isFullBleed>
         <Chip label="Today" onPress={() => onSelect(today)} />
         <Chip label="Tomorrow" onPress={() => onSelect(addDays(today, 1))} />
         <Chip label="Next week" onPress={() => onSelect(getWeekRange(today, weekStart).to)} />

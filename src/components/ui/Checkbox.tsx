@@ -11,6 +11,8 @@ type MarkProps = {
   outlineColor?: ColorName;
   checkedColor?: ColorName;
   checkedIcon?: IconComponent;
+  /** For multi-select, where a square would read as a task's own checkbox. */
+  isRound?: boolean;
 };
 
 /** The box alone, for a row that has the checkbox role itself. */
@@ -19,11 +21,19 @@ export function CheckboxMark({
   outlineColor = 'outline',
   checkedColor = 'accent',
   checkedIcon = Check,
+  isRound = false,
 }: MarkProps) {
   const { colors } = useTheme();
   const color = colors[isChecked ? checkedColor : outlineColor];
   return (
-    <View style={[styles.box, { borderColor: color }, isChecked && { backgroundColor: color }]}>
+    <View
+      style={[
+        styles.box,
+        isRound && styles.round,
+        { borderColor: color },
+        isChecked && { backgroundColor: color },
+      ]}
+    >
       {isChecked && <Icon icon={checkedIcon} color="onAccent" size={14} strokeWidth={3} />}
     </View>
   );
@@ -34,7 +44,7 @@ export function RadioMark({ isChecked }: { isChecked: boolean }) {
   const { colors } = useTheme();
   const borderColor = isChecked ? colors.accent : colors.outline;
   return (
-    <View style={[styles.box, styles.radio, { borderColor }, isChecked && styles.checkedRadio]} />
+    <View style={[styles.box, styles.round, { borderColor }, isChecked && styles.checkedRadio]} />
   );
 }
 
@@ -71,6 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 7,
   },
-  radio: { borderRadius: RADIUS.full },
+  round: { borderRadius: RADIUS.full },
   checkedRadio: { borderWidth: 7 },
 });

@@ -65,16 +65,22 @@ export function Chip({
   );
 }
 
+type ChipRowProps = {
+  /** For a row with nothing beside it: the chips scroll through the screen's padding. */
+  isFullBleed?: boolean;
+  children: ReactNode;
+};
+
 /** One line of chips that scrolls sideways. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ isFullBleed = false, children }: ChipRowProps) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, isFullBleed && styles.fullBleedRow]}
+      contentContainerStyle={[styles.rowContent, isFullBleed && styles.fullBleedContent]}
     >
       {children}
     </ScrollView>
@@ -110,4 +116,6 @@ const useStyles = createStyles(({ colors }) => ({
   clear: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: SPACING.md },
   row: { flexGrow: 0 },
   rowContent: { gap: SPACING.sm },
+  fullBleedRow: { marginHorizontal: -SPACING.lg },
+  fullBleedContent: { paddingHorizontal: SPACING.lg },
 }));

@@ -6,13 +6,20 @@ type Props<Value> = {
   options: readonly { value: Value; label: string }[];
   value: unknown;
   onChange(value: Value): void;
+  isFullBleed?: boolean;
   /** Further chips after the options. */
   children?: ReactNode;
 };
 
-export function ChipRadioGroup<Value>({ options, value, onChange, children }: Props<Value>) {
+export function ChipRadioGroup<Value>({
+  options,
+  value,
+  onChange,
+  isFullBleed,
+  children,
+}: Props<Value>) {
   return (
-    <ChipRow>
+    <ChipRow isFullBleed={isFullBleed}>
       {options.map((option) => (
         <Chip
           key={option.label}

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RecordNotFoundError } from '@/database/readRecords';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { SPACING } from '@/theme';
 
 import { EmptyState, ErrorState } from './EmptyState';
@@ -18,6 +19,7 @@ type Props<Data> = {
 
 /** Shows a skeleton while `query` loads, and an error with Retry when it fails. */
 export function QueryView<Data>({ query, isInline = false, children }: Props<Data>) {
+  const bottomInset = useBottomInset();
   if (query.error instanceof RecordNotFoundError) {
     return (
       <EmptyState
@@ -28,7 +30,15 @@ export function QueryView<Data>({ query, isInline = false, children }: Props<Dat
       />
     );
   }
-  if (query.isError) return <ErrorState onRetry={query.refetch} />;
+  if (query.isError) {
+    const errorState = <ErrorState onRetry={query.refetch} />;
+    if (isInline) return errorState;
+    return (
+      <ScrollView contentContainerStyle={[styles.error, { paddingBottom: bottomInset }]}>
+        {errorState}
+      </ScrollView>
+    );
+  }
   if (query.isPending) {
     return (
       <View style={!isInline && styles.skeleton}>
@@ -39,4 +49,4 @@ export function QueryView<Data>({ query, isInline = false, children }: Props<Dat
   return children(query.data);
 }
 
-const styles = StyleSheet.create({ skeleton: { padding: SPACING.lg } });
+const styles = StyleSheet.create({ error: { flexGrow: 1 }, skeleton: { padding: SPACING.lg } });

@@ -1,6 +1,6 @@
 import type { Selection } from '@/hooks/useSelection';
 
-import { RadioMark } from './Checkbox';
+import { CheckboxMark } from './Checkbox';
 import { Row, type RowProps } from './Row';
 import { SwipeRow, type SwipeAction } from './SwipeRow';
 
@@ -25,7 +25,7 @@ export function SelectableRow({ recordId, selection, leftAction, rightAction, ..
           {...row}
           role="checkbox"
           aria-checked={isSelected}
-          leading={<RadioMark isChecked={isSelected} />}
+          leading={<CheckboxMark isRound isChecked={isSelected} />}
           leadingControl={undefined}
           onPress={toggleSelected}
           onLongPress={toggleSelected}

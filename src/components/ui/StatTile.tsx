@@ -24,7 +24,7 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignSelf: 'stretch',
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
   },

@@ -14,7 +14,7 @@ const VARIANTS = {
   signIn: {
     texts: {
       title: 'Welcome back',
-      hint: 'Sign in to sync and use the AI Center.',
+      hint: 'Sign in to sync and use AI Center.',
       submitLabel: 'Sign in',
     },
     footerTexts: { prompt: 'New here?', label: 'Create an account' },
@@ -25,7 +25,7 @@ const VARIANTS = {
   createAccount: {
     texts: {
       title: 'Create your account',
-      hint: 'Sync your devices and use the AI Center.',
+      hint: 'Sync your devices and use AI Center.',
       submitLabel: 'Create account',
     },
     footerTexts: { prompt: 'Have an account?', label: 'Sign in' },

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { RECORD_ICONS } from '@/components/records/recordIcons';
+import { BadgeButton } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePageLimit } from '@/hooks/usePageLimit';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -48,7 +48,7 @@ export function SyncIssues() {
             }
             style={styles.rejection}
             trailingControl={
-              <TextButton
+              <BadgeButton
                 label="Retry"
                 accessibilityLabel={`Retry ${title}`}
                 onPress={() => runAction(retryRejectedRecord, recordId)}

@@ -101,7 +101,7 @@ function getAppearance(
       color: 'accent',
       title: 'Your data is on this phone',
       message:
-        'Sign in to sync it with your other devices and use the AI Center. Everything else works without an account.',
+        'Sign in to sync it with your other devices and use AI Center. Everything else works without an account.',
     },
     session_expired: {
       icon: LogIn,

@@ -46,7 +46,7 @@ export function RestorePreviewContent({
         <RowGroup>
           <Row
             title={fileName}
-            subtitle={`Made: ${formatDateTime(toLocalDateTime(backup.exportedAt))}`}
+            subtitle={`Exported: ${formatDateTime(toLocalDateTime(backup.exportedAt))}`}
             leading={<IconTile icon={FileBraces} />}
           />
           {deletedSinceCount > 0 && (

@@ -69,7 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
   weekday: { width: SPACING.lg },
   target: { flex: 1, aspectRatio: 1, padding: SPACING.xxs },
   cell: { flex: 1, borderRadius: 6 },
-  unscheduled: { borderWidth: 1, borderColor: colors.border },
+  unscheduled: { borderWidth: 1, borderColor: applyOpacity(colors.outline, 0.35) },
   scheduled: { backgroundColor: colors.raised },
   started: { backgroundColor: applyOpacity(colors.green, 0.4) },
   done: { backgroundColor: colors.green },

@@ -33,7 +33,12 @@ export function ProjectsScreen() {
   return (
     <VStack isFlexible>
       <Toolbar>
-        <ChipRadioGroup options={PROJECT_STATUS_OPTIONS} value={status} onChange={setStatus} />
+        <ChipRadioGroup
+          isFullBleed
+          options={PROJECT_STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
       </Toolbar>
       <QueryView query={query}>
         {(projects) => (

@@ -66,7 +66,12 @@ export function SearchScreen() {
             value={inputText}
             onChange={setInputText}
           />
-          <ChipRadioGroup options={TYPE_OPTIONS} value={selectedType} onChange={setSelectedType} />
+          <ChipRadioGroup
+            isFullBleed
+            options={TYPE_OPTIONS}
+            value={selectedType}
+            onChange={setSelectedType}
+          />
         </VStack>
       </Toolbar>
       {searchText === '' ? (

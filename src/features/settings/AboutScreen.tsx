@@ -29,7 +29,7 @@ const PRIVACY_STATEMENTS = [
   {
     icon: Sparkles,
     color: 'indigo',
-    title: 'In the AI Center: your message',
+    title: 'In AI Center: your message',
     text: 'It’s sent with your local time and the names of your accounts, categories, projects, habits and open tasks. The server stores none of it.',
   },
   {

@@ -9,6 +9,7 @@ import { Toolbar } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
 import type { TaskFilter, TaskSort } from '@/database/repositories/taskRepository';
 import { useRecord } from '@/hooks/useRecords';
+import { SPACING } from '@/theme';
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -64,7 +65,10 @@ export function TaskFilterBar({ filter, sort, onChangeFilter, onChangeSort }: Pr
           />
         </ChipRadioGroup>
       </VStack>
-      <IconButton icon={ArrowDownUp} size={20} label="Sort tasks" onPress={changeSort} />
+      {/* The margin aligns the icon with the header's Search. */}
+      <VStack style={{ marginRight: -SPACING.md }}>
+        <IconButton icon={ArrowDownUp} size={20} label="Sort tasks" onPress={changeSort} />
+      </VStack>
     </Toolbar>
   );
 }

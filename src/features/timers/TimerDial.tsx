@@ -25,7 +25,9 @@ type Props = {
 export function TimerDial({ clockLabel, caption, fraction, taskId, onChangeTask }: Props) {
   const pickTask = useTaskPicker();
   const task = useRecord('task', taskId).data;
-  const size = Math.min(MAX_DIAL_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
+  const windowHeight = useWindowDimensions().height;
+  // A fractional size would clip the ring's edge.
+  const size = Math.min(MAX_DIAL_SIZE, Math.floor(windowHeight * MAX_WINDOW_HEIGHT_FRACTION));
 
   async function linkTask() {
     const selectedId = await pickTask(taskId);

@@ -42,7 +42,7 @@ export function QuickReminderForm({ text, onChangeText, onClose }: QuickFormProp
         placeholder="Remind me to…"
         onChangeText={onChangeText}
       />
-      <ChipRow>
+      <ChipRow isFullBleed>
         <Chip
           icon={Calendar}
           label={formatDay(schedule.date)}

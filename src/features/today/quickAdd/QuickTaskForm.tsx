@@ -57,7 +57,7 @@ export function QuickTaskForm({ text, onChangeText, onClose }: QuickFormProps) {
         placeholder="What needs doing?"
         onChangeText={onChangeText}
       />
-      <ChipRow>
+      <ChipRow isFullBleed>
         <Chip
           icon={Calendar}
           label={dueAt ? formatDay(schedule.startDate) : 'Date'}

@@ -130,6 +130,7 @@ function TransactionFields({ accounts, defaultAccount, text, onChangeText, onClo
         </VStack>
       </HStack>
       <ChipRadioGroup
+        isFullBleed
         options={TYPE_OPTIONS}
         value={fields.type}
         onChange={(type) => form.setValues({ type, categoryId: null })}
