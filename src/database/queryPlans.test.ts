@@ -1,16 +1,22 @@
 import { createTestContext } from '@dev/testing/testContext';
 
+import { sumSpendingByScope } from './repositories/chartRepository';
 import { countEntries, listRejectedEntries } from './repositories/outboxRepository';
 import { listClosedTasks } from './repositories/taskRepository';
 import { findActiveTimer, sumLoggedSec } from './repositories/timerRepository';
+import { listTransactions } from './repositories/transactionRepository';
 
-/** Returns the steps of the plan of the first statement that `read` executes. */
+/** Returns the steps of the plans of the statements that `read` executes. */
 async function getQueryPlan(read): Promise<string> {
   const { db, adapters } = await createTestContext();
   const execute = jest.spyOn(adapters.sqlExecutor, 'execute');
   await read(db);
-  const [statement, parameters] = execute.mock.calls[0];
-  const rows = await adapters.sqlExecutor.execute(`explain query plan ${statement}`, parameters);
+  const rows = [];
+  for (const [statement, parameters] of [...execute.mock.calls]) {
+    rows.push(
+      ...(await adapters.sqlExecutor.execute(`explain query plan ${statement}`, parameters)),
+    );
+  }
   return rows.map((row) => row.at(-1)).join('\n');
 }
 
@@ -33,6 +39,20 @@ describe('query plans', () => {
     );
 
     expect(plan).toContain('tasks_project_completed');
+  });
+
+  it('lists the transactions of an account without reading other accounts', async () => {
+    const plan = await getQueryPlan((db) => listTransactions(db, { accountId: 'account' }, 10));
+
+    expect(plan).not.toContain('transactions_occurred');
+  });
+
+  it('sums the spending of budget windows from the category index', async () => {
+    const scope = { range: { from: '2027-03-01', to: '2027-04-01' }, categoryIds: ['food'] };
+
+    const plan = await getQueryPlan((db) => sumSpendingByScope(db, 'EUR', [scope]));
+
+    expect(plan).toContain('COVERING INDEX transactions_category');
   });
 
   it('counts outbox entries without reading the table', async () => {

@@ -152,8 +152,8 @@ CREATE TABLE `transactions` (
 --> statement-breakpoint
 CREATE INDEX `transactions_occurred` ON `transactions` (`deleted_at`,`occurred_at`,`type`,`amount_minor`,`account_id`,`to_account_id`,`category_id`,`holding_id`);--> statement-breakpoint
 CREATE INDEX `transactions_category` ON `transactions` (`category_id`,`deleted_at`,`occurred_at`,`type`,`amount_minor`,`account_id`,`holding_id`);--> statement-breakpoint
-CREATE INDEX `transactions_account` ON `transactions` (`account_id`,`deleted_at`,`type`,`amount_minor`);--> statement-breakpoint
-CREATE INDEX `transactions_to_account` ON `transactions` (`to_account_id`,`deleted_at`,`amount_minor`);--> statement-breakpoint
+CREATE INDEX `transactions_account` ON `transactions` (`account_id`,`deleted_at`,`occurred_at`,`type`,`amount_minor`,`category_id`,`holding_id`);--> statement-breakpoint
+CREATE INDEX `transactions_to_account` ON `transactions` (`to_account_id`,`deleted_at`,`occurred_at`,`amount_minor`);--> statement-breakpoint
 CREATE INDEX `transactions_holding` ON `transactions` (`holding_id`,`deleted_at`,`occurred_at`);--> statement-breakpoint
 CREATE TABLE `diary_entries` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -55,8 +55,9 @@ function involvesAccount(accountId: string): SQL | undefined {
   return or(eq(transactions.accountId, accountId), eq(transactions.toAccountId, accountId));
 }
 
+/** The unary `+` keeps SQLite from searching each account instead of a date or category index. */
 function hasCurrency(currency: string): SQL {
-  return sql`${transactions.accountId} in (select id from ${accounts} where currency = ${currency})`;
+  return sql`+${transactions.accountId} in (select id from ${accounts} where currency = ${currency})`;
 }
 
 async function buildSearchCondition(
@@ -93,10 +94,11 @@ export async function buildFilterCondition(
   db: DatabaseHandle,
   filter: TransactionFilter,
 ): Promise<SQL | undefined> {
-  const { range, accountId, holdingId, type, flow, currency, search } = filter;
+  const { range, accountId, sourceAccountId, holdingId, type, flow, currency, search } = filter;
   return and(
     range && isInDateRange(range),
     accountId === undefined ? undefined : involvesAccount(accountId),
+    sourceAccountId === undefined ? undefined : eq(transactions.accountId, sourceAccountId),
     await buildCategoryCondition(db, filter),
     holdingId === undefined ? undefined : eq(transactions.holdingId, holdingId),
     type && eq(transactions.type, type),

@@ -50,6 +50,28 @@ describe('listTransactions', () => {
     expect(await listNotes(filter)).toEqual(expectedNotes);
   });
 
+  it('pages both sides of an account in one order', async () => {
+    const { db, seedAccount, seedTransaction } = await createTestLedger();
+    const { id } = await seedAccount('Savings');
+    const transfer = { type: 'transfer', toAccountId: id };
+    for (const [day, fields] of [
+      transfer,
+      { accountId: id },
+      transfer,
+      { accountId: id },
+    ].entries()) {
+      await seedTransaction({
+        ...fields,
+        amountMinor: day + 1,
+        occurredAt: `2027-03-1${day}T09:00`,
+      });
+    }
+
+    const items = await listTransactions(db, { accountId: id }, 3);
+
+    expect(items.map(({ amountMinor }) => amountMinor)).toEqual([4, 3, 2]);
+  });
+
   it('includes incoming transfers in an account filter', async () => {
     expect(await listNotes({ accountId: savings.id })).toEqual(['Transfer']);
   });

@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { findCategory, type CategoryNode } from '@/domain/finance/categoryTree';
@@ -58,12 +58,27 @@ async function selectTransactions(
   }));
 }
 
+/** The order of selectTransactions. */
+function compareNewestFirst(first: Transaction, second: Transaction): number {
+  const toSortKey = ({ occurredAt, createdAt, id }: Transaction) => occurredAt + createdAt + id;
+  return toSortKey(first) < toSortKey(second) ? 1 : -1;
+}
+
 export async function listTransactions(
   db: DatabaseHandle,
-  filter: TransactionFilter,
+  { accountId, ...otherFilters }: TransactionFilter,
   limit: number,
 ): Promise<TransactionListItem[]> {
-  return selectTransactions(db, await buildFilterCondition(db, filter), limit);
+  const condition = await buildFilterCondition(db, otherFilters);
+  if (accountId === undefined) return selectTransactions(db, condition, limit);
+  // One query for both sides would scan every account's transactions until it had `limit` rows.
+  const isSource = eq(transactions.accountId, accountId);
+  const isDestination = and(eq(transactions.toAccountId, accountId), not(isSource));
+  const items = [
+    ...(await selectTransactions(db, and(condition, isSource), limit)),
+    ...(await selectTransactions(db, and(condition, isDestination), limit)),
+  ];
+  return items.sort(compareNewestFirst).slice(0, limit);
 }
 
 /** What a bulk action needs to know about a transaction. */
@@ -94,5 +109,12 @@ export async function getTransactionPage(
     from: getDatePart(oldest.occurredAt),
     to: addDays(getDatePart(newest.occurredAt), 1),
   };
-  return { items, dayTotals: await listPeriodTotals(db, { ...filter, range }, 'day') };
+  // An incoming transfer is neither spending nor income, so the totals need only the source side.
+  const totalsFilter = {
+    ...filter,
+    range,
+    accountId: undefined,
+    sourceAccountId: filter.accountId,
+  };
+  return { items, dayTotals: await listPeriodTotals(db, totalsFilter, 'day') };
 }

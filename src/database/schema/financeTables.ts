@@ -64,8 +64,16 @@ export const transactions = sqliteTable(
       accountId,
       holdingId,
     ),
-    index('transactions_account').on(accountId, deletedAt, type, amountMinor),
-    index('transactions_to_account').on(toAccountId, deletedAt, amountMinor),
+    index('transactions_account').on(
+      accountId,
+      deletedAt,
+      occurredAt,
+      type,
+      amountMinor,
+      categoryId,
+      holdingId,
+    ),
+    index('transactions_to_account').on(toAccountId, deletedAt, occurredAt, amountMinor),
     index('transactions_holding').on(holdingId, deletedAt, occurredAt),
   ],
 );

@@ -9,6 +9,8 @@ export type TransactionFilter = {
   range?: DateRange;
   /** Matches both sides of a transfer. */
   accountId?: string;
+  /** Like `accountId`, without incoming transfers. One index answers it. */
+  sourceAccountId?: string;
   /** Includes descendants and replaced categories. Null selects uncategorized transactions. */
   categoryId?: string | null;
   /** While `categoryId` equals this id, that category's descendants are excluded. */
