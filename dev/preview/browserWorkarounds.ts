@@ -26,6 +26,24 @@ function preventScrollDuringDrag(): void {
   );
 }
 
+function isHorizontalScrollView(target: EventTarget): boolean {
+  return target instanceof HTMLElement && getComputedStyle(target).overflowX === 'auto';
+}
+
+/** Chromium flings after a sideways swipe that scrolls nothing, and drops the tap that stops it. */
+function preventFlingAfterSwipe(): void {
+  let start: Touch | undefined;
+  function preventDefaultIfSideways(event: TouchEvent) {
+    const touch = event.touches[0];
+    if (!start || !touch || !event.cancelable) return;
+    const isSideways =
+      Math.abs(touch.clientX - start.clientX) > Math.abs(touch.clientY - start.clientY);
+    if (isSideways && !event.composedPath().some(isHorizontalScrollView)) event.preventDefault();
+  }
+  document.addEventListener('touchstart', ({ touches }) => (start = touches[0]));
+  document.addEventListener('touchmove', preventDefaultIfSideways, { passive: false });
+}
+
 /** A browser clicks at the end of a long press, which would dismiss the menu that it opened. */
 function preventClickAfterDrag(): void {
   // The preview stays until a drop is saved, and a tap that begins in that time needs its click.
@@ -86,6 +104,7 @@ function makeHiddenPagesInert(): void {
 export function applyBrowserWorkarounds(): void {
   defineFocusedInputAccessor();
   preventScrollDuringDrag();
+  preventFlingAfterSwipe();
   preventClickAfterDrag();
   preventScrollOfClippedViews();
   preventScrollOnAutoFocus();
