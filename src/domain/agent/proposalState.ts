@@ -2,7 +2,7 @@ import type { Instant } from '../time/localTime';
 
 const LIFETIME_SEC = 10 * 60;
 
-/** `edited` means that the proposal was opened in a form, which alone can save it from then on. */
+/** `edited` means that the proposal was saved from its form. */
 export type ProposalStatus = 'pending' | 'confirmed' | 'cancelled' | 'edited';
 export type ProposalState = ProposalStatus | 'expired';
 
