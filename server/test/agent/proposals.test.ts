@@ -32,7 +32,7 @@ const CASES_BY_TYPE = {
   create_note: [
     ['note: don’t pay 40 tomorrow, please', { body: 'don’t pay 40 tomorrow, please' }],
     ['make a note called Gifts: scarf, chess set', { title: 'Gifts', body: 'scarf, chess set' }],
-    ['save "boiler code 4471" to my notes', { body: 'boiler code 4471' }],
+    ['save "boiler code 4471" to my notes', { title: '', body: 'boiler code 4471' }],
   ],
   create_habit: [
     ['habit: study mon-fri, remind me at 8pm', { name: 'Study', reminderTime: '20:00' }],

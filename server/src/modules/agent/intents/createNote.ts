@@ -5,8 +5,6 @@ import { isQuestion, type Intent } from './intent.js';
 import { resolveTitle } from './questions.js';
 import { CALENDAR, TASK_LIST } from './taskWords.js';
 
-const MAX_DERIVED_TITLE_LENGTH = 60;
-
 const WRITE_VERB = defineWords('add, put, save, write, write down, jot, jot down, keep, store');
 const NOTES = '((to|in|into) (my|the|a)? (notes|note|notebook)|as a note)';
 const CONNECTOR = defineWords('that, saying, that says, about, of, to self, to myself, for me');
@@ -22,14 +20,6 @@ const TRAILING_LABEL = definePattern(`${NOTES} $`);
 const LEADING_VERB = definePattern(`^ ${WRITE_VERB}`);
 const OTHER_DESTINATION = definePattern(`(to|on|in) (my|the) (${TASK_LIST}|${CALENDAR})`);
 const TITLE_SEPARATOR = /:\s|\n|,?\s(?:saying|that says|with the text)\s/i;
-
-/** Returns the first sentence of `body`, cut at a word when it is long. */
-function deriveTitle(body: string): string {
-  const [sentence = ''] = body.split(/[.:!?](?:\s|$)|\n/);
-  if (sentence.length <= MAX_DERIVED_TITLE_LENGTH) return capitalizeText(sentence);
-  const prefix = [...sentence].slice(0, MAX_DERIVED_TITLE_LENGTH).join('');
-  return `${capitalizeText(prefix.replace(/\s+\S*$/, ''))}…`;
-}
 
 export const createNoteIntent: Intent<'create_note'> = {
   type: 'create_note',
@@ -55,9 +45,7 @@ export const createNoteIntent: Intent<'create_note'> = {
   resolveSlots(slots) {
     const { body = '' } = slots;
     if (slots.title === undefined) {
-      return body
-        ? { title: deriveTitle(body), body }
-        : { slot: 'body', reply: 'What should the note say?' };
+      return body ? { title: '', body } : { slot: 'body', reply: 'What should the note say?' };
     }
     const title = resolveTitle(slots, 'What’s the title?');
     return isQuestion(title) ? title : { title, body };
