@@ -16,8 +16,8 @@ export function SelectionBar({ selectedCount, onCancel, children }: Props) {
   return (
     <HStack role="toolbar" style={[styles.bar, { bottom: useBottomInset() + SPACING.lg }]}>
       <IconButton icon={X} label="Cancel selection" onPress={onCancel} />
-      <Text variant="rowTitle" numberOfLines={1} aria-live="polite" style={styles.count}>
-        {selectedCount} selected
+      <Text variant="rowTitle" numberOfLines={2} aria-live="polite" style={styles.count}>
+        {selectedCount.toLocaleString()} selected
       </Text>
       {children}
     </HStack>
