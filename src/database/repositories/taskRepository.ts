@@ -44,9 +44,9 @@ function isOverdue(now: LocalDateTime): SQL | undefined {
   );
 }
 
+/** listTasks adds isLive. With that term twice, SQLite 3.50 scans every past task by due date. */
 function matchesOpenFilter({ filter, now }: TaskQuery): SQL | undefined {
   return and(
-    isLive(tasks),
     eq(tasks.status, 'open'),
     filter.type === 'today' ? lt(tasks.dueAt, addDays(getDatePart(now), 1)) : undefined,
     filter.type === 'overdue' ? isOverdue(now) : undefined,
