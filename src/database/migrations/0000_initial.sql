@@ -54,6 +54,14 @@ CREATE TABLE `device_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `habit_day_totals` (
+	`habit_id` text NOT NULL,
+	`date` text NOT NULL,
+	`count` integer NOT NULL,
+	PRIMARY KEY(`date`, `habit_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `habit_day_totals_habit` ON `habit_day_totals` (`habit_id`,`date`,`count`);--> statement-breakpoint
 CREATE TABLE `search_entries` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`record_type` text NOT NULL,
@@ -180,8 +188,7 @@ CREATE TABLE `habit_checks` (
 	`count` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `habit_checks_habit` ON `habit_checks` (`habit_id`,`deleted_at`,`date`,`count`);--> statement-breakpoint
-CREATE INDEX `habit_checks_date` ON `habit_checks` (`deleted_at`,`date`,`habit_id`,`count`);--> statement-breakpoint
+CREATE INDEX `habit_checks_habit` ON `habit_checks` (`habit_id`,`deleted_at`,`date`);--> statement-breakpoint
 CREATE TABLE `habits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

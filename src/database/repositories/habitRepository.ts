@@ -1,10 +1,11 @@
-import { and, asc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, gte, lt } from 'drizzle-orm';
 
 import type { Habit } from '@/domain/planner/habit';
 import type { DayCount } from '@/domain/planner/habitSchedule';
 import type { DateRange, LocalDate } from '@/domain/time/localTime';
 
 import { isLive } from '../recordTables';
+import { habitDayTotals } from '../schema/deviceTables';
 import { habitChecks, habits } from '../schema/plannerTables';
 import type { DatabaseHandle } from '../types';
 
@@ -23,21 +24,16 @@ export function listHabitDayCounts(
   habitId?: string,
 ): Promise<(DayCount & { habitId: string })[]> {
   return db
-    .select({
-      habitId: habitChecks.habitId,
-      date: habitChecks.date,
-      count: sql<number>`sum(${habitChecks.count})`,
-    })
-    .from(habitChecks)
+    .select()
+    .from(habitDayTotals)
     .where(
       and(
-        isLive(habitChecks),
-        habitId === undefined ? undefined : eq(habitChecks.habitId, habitId),
-        gte(habitChecks.date, from),
-        lt(habitChecks.date, to),
+        habitId === undefined ? undefined : eq(habitDayTotals.habitId, habitId),
+        gte(habitDayTotals.date, from),
+        lt(habitDayTotals.date, to),
+        gt(habitDayTotals.count, 0),
       ),
-    )
-    .groupBy(habitChecks.date, habitChecks.habitId);
+    );
 }
 
 export function listHabitChecks(db: DatabaseHandle, habitId: string, date: LocalDate) {

@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '@/domain/records/recordTypes';
 
@@ -25,3 +25,13 @@ export const accountTotals = sqliteTable('account_totals', {
   accountId: text().primaryKey(),
   changeMinor: integer().notNull(),
 });
+
+/** The sum of each habit's live check-ins on a date. The write path keeps it exact. */
+export const habitDayTotals = sqliteTable(
+  'habit_day_totals',
+  { habitId: text().notNull(), date: text().notNull(), count: integer().notNull() },
+  ({ habitId, date, count }) => [
+    primaryKey({ columns: [date, habitId] }),
+    index('habit_day_totals_habit').on(habitId, date, count),
+  ],
+);

@@ -75,10 +75,7 @@ export const habitChecks = sqliteTable(
     date: text().notNull(),
     count: integer().notNull(),
   },
-  (table) => [
-    index('habit_checks_habit').on(table.habitId, table.deletedAt, table.date, table.count),
-    index('habit_checks_date').on(table.deletedAt, table.date, table.habitId, table.count),
-  ],
+  (table) => [index('habit_checks_habit').on(table.habitId, table.deletedAt, table.date)],
 );
 
 export const reminders = sqliteTable(

@@ -6,7 +6,7 @@ import { RECORD_TABLES, type RecordTable } from '../recordTables';
 import { outbox } from '../schema/syncTables';
 import { updateSearchIndex } from '../searchIndex';
 import type { WriteTransaction } from '../types';
-import { addToAccountTotals, subtractFromAccountTotals } from './accountTotals';
+import { updateDerivedTotals } from './derivedTotals';
 import { upsertRows } from './upsertRows';
 
 export type RecordVersions<Type extends RecordType> = {
@@ -21,10 +21,10 @@ export async function storeRecords<Type extends RecordType>(
   records: readonly RecordOf<Type>[],
 ): Promise<void> {
   if (records.length === 0) return;
-  const transactionIds = type === 'transaction' ? records.map(({ id }) => id) : [];
-  await subtractFromAccountTotals(tx, transactionIds);
+  const ids = records.map(({ id }) => id);
+  await updateDerivedTotals(tx, type, ids, -1);
   await upsertRows<RecordTable>(tx, RECORD_TABLES[type], records as unknown as AnyRecord[]);
-  await addToAccountTotals(tx, transactionIds);
+  await updateDerivedTotals(tx, type, ids, 1);
   await updateSearchIndex(tx, type, records);
   tx.changedTopics.add(type);
 }

@@ -3,11 +3,13 @@ import fc from 'fast-check';
 import { sumBy } from '@/domain/collections';
 import { transactionTypeSchema, type Transaction } from '@/domain/finance/transaction';
 import { EPOCH } from '@/domain/time/localTime';
+import { createTestContext } from '@dev/testing/testContext';
 import { createTestLedger } from '@dev/testing/testLedger';
 
 import { listRecords } from '../readRecords';
 import { storeRecords } from './storeRecords';
 import { buildRecord } from './writeRecords';
+import { listHabitDayCounts } from '../repositories/habitRepository';
 
 const PROPERTY_OPTIONS = { seed: 20_270_317, numRuns: 30 };
 
@@ -77,5 +79,43 @@ describe('account totals', () => {
     await execute((tx) => storeRecords(tx, 'account', [account]));
 
     expect(await getBalancesByName()).toEqual({ Bank: 0, Cash: 500 });
+  });
+});
+
+describe('habit day totals', () => {
+  const dates = ['2027-03-01', '2027-03-02'];
+  const checkArbitrary = fc.record({
+    id: fc.constantFrom('a', 'b', 'c', 'd'),
+    date: fc.constantFrom(...dates),
+    count: fc.integer({ min: 1, max: 9 }),
+    deletedAt: fc.constantFrom(null, null, EPOCH),
+  });
+
+  function storeChecks(tx, checks) {
+    const records = checks.map(({ id, deletedAt, ...fields }) => ({
+      ...buildRecord(tx, 'habit_check', { ...fields, habitId: 'habit' }, id),
+      deletedAt,
+    }));
+    return storeRecords(tx, 'habit_check', records);
+  }
+
+  it('equal the sum of the live check-ins after any writes', async () => {
+    const property = fc.asyncProperty(fc.array(fc.array(checkArbitrary)), async (batches) => {
+      const { db, execute } = await createTestContext();
+
+      for (const checks of batches) await execute(storeChecks, checks);
+
+      const checks = await listRecords(db, 'habit_check');
+      const expected = dates
+        .map((date) => {
+          const count = sumBy(checks, (check) => (check.date === date ? check.count : 0));
+          return { habitId: 'habit', date, count };
+        })
+        .filter(({ count }) => count > 0);
+      const range = { from: '2027-03-01', to: '2027-04-01' };
+      expect(await listHabitDayCounts(db, range, 'habit')).toEqual(expected);
+    });
+
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
