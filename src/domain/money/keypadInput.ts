@@ -15,11 +15,20 @@ export function appendKeypadKey(
   return 'error' in parseAmount(nextText, currency, locale) ? text : nextText;
 }
 
+function isSingleDeletion(before: string, after: string): boolean {
+  return [...before].some((_, index) => before.slice(0, index) + before.slice(index + 1) === after);
+}
+
 /**
- * Returns the amount text after an edit of its grouped form, `displayText`. Typing and deleting at
- * the end apply to `text`, because "1,234" less one digit would otherwise be read as 1.23.
+ * Returns the amount text after an edit of its grouped form, `displayText`. A keystroke drops the
+ * group separator, because "1,234" less one digit would otherwise be read as 1.23. Pasted text that
+ * replaces the amount is returned as is.
  */
 export function applyDisplayEdit(text: string, displayText: string, editedText: string): string {
   if (editedText.startsWith(displayText)) return text + editedText.slice(displayText.length);
-  return editedText === displayText.slice(0, -1) ? text.slice(0, -1) : editedText;
+  if (editedText === displayText.slice(0, -1)) return text.slice(0, -1);
+  const isKeystroke =
+    isSingleDeletion(displayText, editedText) || isSingleDeletion(editedText, displayText);
+  const separator = [',', '.'].find((mark) => displayText.includes(mark) && !text.includes(mark));
+  return isKeystroke && separator ? editedText.replaceAll(separator, '') : editedText;
 }
