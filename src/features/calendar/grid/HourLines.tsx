@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { listIndexes } from '@/domain/collections';
 import { fromMinuteOfDay } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createStyles, SPACING } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { toDayPercentage } from './gridGeometry';
 import { GRID_FONT_SCALE } from '../items/itemAppearance';
@@ -23,10 +23,11 @@ export const HourLines = memo(function HourLines({ gutterWidth }: { gutterWidth:
           testID={`hour-${hour}`}
           variant="footnote"
           color="textSecondary"
+          align="center"
           isTabular
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
-          style={[styles.label, { width: gutterWidth }]}
+          style={{ width: gutterWidth }}
         >
           {uses24HourClock ? time : time.replace(':00', '')}
         </Text>
@@ -46,6 +47,5 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  label: { paddingLeft: SPACING.sm },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
 }));
