@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { getSettings } from '@/database/repositories/settingsRepository';
 import { listIndexes } from '@/domain/collections';
@@ -14,6 +13,7 @@ import {
   renderApp,
   selectTime,
 } from '@dev/testing/renderApp';
+import { runWithWindow } from '@dev/testing/runWithWindow';
 import { createTestContext } from '@dev/testing/testContext';
 
 const REVIEW = { title: 'Review', dueAt: '2027-03-17T11:30', durationMin: 60 };
@@ -124,13 +124,11 @@ describe('CalendarScreen views', () => {
     [1, 2],
     [1.3, 1],
   ])('at fontScale %d, gives a one-hour block %d title lines', async (fontScale, lineCount) => {
-    const window = { ...Dimensions.get('window'), fontScale };
-    const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+    await runWithWindow({ fontScale }, async () => {
+      await renderCalendar('Day', REVIEW);
 
-    await renderCalendar('Day', REVIEW);
-
-    expect(await screen.findByText('Review')).toHaveProp('numberOfLines', lineCount);
-    getDimensions.mockRestore();
+      expect(await screen.findByText('Review')).toHaveProp('numberOfLines', lineCount);
+    });
   });
 
   it('expands the all-day row', async () => {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { listRecords } from '@/database/readRecords';
 import { fillField, pressElement } from '@dev/testing/renderApp';
 import { pressButtons, renderFinanceTab } from '@dev/testing/renderFinance';
+import { runWithWindow } from '@dev/testing/runWithWindow';
 import { createTestLedger } from '@dev/testing/testLedger';
 
 async function renderCategories(seedLedger, expense = ['Hobby', 'Hobby/Paint', 'Home']) {
@@ -38,17 +38,11 @@ describe('CategoriesScreen', () => {
   });
 
   it('shows the total below the name when the text is enlarged on a narrow phone', async () => {
-    const window = Dimensions.get('window');
-    const getDimensions = jest.spyOn(Dimensions, 'get');
-    getDimensions.mockReturnValue({ ...window, width: 320, fontScale: 1.3 });
-
-    try {
+    await runWithWindow({ width: 320, fontScale: 1.3 }, async () => {
       await renderCategories(({ seedExpense }) => seedExpense('Home', 1250));
 
       expect(await screen.findByRole('button', { name: 'Home' })).toHaveTextContent('Home€12.50');
-    } finally {
-      getDimensions.mockRestore();
-    }
+    });
   });
 
   it('finds a collapsed subcategory by search', async () => {
