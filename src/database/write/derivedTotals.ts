@@ -34,7 +34,7 @@ export async function updateDerivedTotals(
   ids: readonly string[],
   sign: 1 | -1,
 ): Promise<void> {
-  // A tombstone weighs zero. A condition on `deleted_at` would make SQLite scan the date index.
+  // `weight` is 0 if deleted. A condition on `deleted_at` would make SQLite scan the date index.
   const weight = sql.raw(`iif(deleted_at is null, ${sign}, 0)`);
   const statement = TOTALS_STATEMENTS[type]?.(ids, weight);
   if (statement) await tx.db.run(statement);
